@@ -1,0 +1,5 @@
+declare module '*.png' {
+  /** A Metro asset reference. */
+  const source: number;
+  export default source;
+}
