@@ -1,0 +1,38 @@
+import { Button } from '../../components/Button';
+import { Sheet } from '../../components/Sheet';
+import { NameField, SaveActions, ZoneField } from './LocationFormParts';
+import { formatCoordinates } from './location';
+import { type LocationSpot, useLocationForm } from './useLocationForm';
+
+type Props = {
+  spot: LocationSpot;
+  initialName?: string;
+  initialZone?: string;
+  canSkipSaving?: boolean;
+  onDone: () => void;
+  onClose: () => void;
+};
+
+export function SaveLocationSheet({ canSkipSaving, onClose, ...formOptions }: Props) {
+  const form = useLocationForm(formOptions);
+  const footer = (
+    <>
+      <SaveActions form={form} />
+      {canSkipSaving && (
+        <Button label="Show without saving" variant="plain" onPress={form.showWithoutSaving} />
+      )}
+    </>
+  );
+  return (
+    <Sheet
+      title="New location"
+      subtitle={formatCoordinates(formOptions.spot)}
+      footer={footer}
+      hasTextInput
+      onClose={onClose}
+    >
+      <NameField form={form} onSubmit={form.saveLocation} />
+      <ZoneField form={form} />
+    </Sheet>
+  );
+}
