@@ -1,0 +1,35 @@
+import { useCallback, useEffect, useRef } from 'react';
+import type { MapCamera } from '../../services/tileMap';
+import type { ActiveLocation } from '../locations/activeLocation';
+import { type Coordinates, getDistanceM } from '../locations/location';
+import { createCamera } from './mercator';
+import { getMapOrigin, isPolarLatitude } from './polarFrame';
+import { useMapCamera } from './useMapCamera';
+
+/** A GPS refresh within this distance leaves the camera where the user put it. */
+const MAX_GPS_DRIFT_M = 1000;
+
+/** A camera that centres on the active location whenever that changes. */
+export function useLocationCamera(location: ActiveLocation) {
+  const cameraState = useMapCamera(() => createCamera(getMapOrigin(location)));
+  const { requestCamera } = cameraState;
+  const framedCoordinates = useRef<Coordinates>(location);
+
+  useEffect(() => {
+    const toleranceM = location.source === 'gps' ? MAX_GPS_DRIFT_M : 0;
+    if (getDistanceM(framedCoordinates.current, location) <= toleranceM) return;
+    framedCoordinates.current = location;
+    requestCamera(createCamera(getMapOrigin(location)));
+  }, [location, requestCamera]);
+
+  /** Replaces that centring for a location about to become active; a null `camera` stays put. */
+  const setNextCamera = useCallback(
+    (nextLocation: Coordinates, camera: MapCamera | null) => {
+      if (isPolarLatitude(nextLocation.lat)) return;
+      framedCoordinates.current = nextLocation;
+      if (camera) requestCamera(camera);
+    },
+    [requestCamera],
+  );
+  return { ...cameraState, setNextCamera };
+}
