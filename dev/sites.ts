@@ -25,3 +25,11 @@ export const BUENOS_AIRES = createSite(
   -58.38,
   'America/Argentina/Buenos_Aires',
 );
+
+/** Has a name of the maximum length. */
+export const LONG_NAME_SITE = createSite(
+  'Upper viewpoint above the old lighthouse at Beachy Head East',
+  50.738,
+  0.247,
+  'Europe/London',
+);

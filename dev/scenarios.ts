@@ -1,0 +1,20 @@
+import { arScenarios } from './scenarios/ar';
+import { compassScenarios } from './scenarios/compass';
+import { firstRunScenarios, locationScenarios } from './scenarios/locations';
+import { mapScenarios } from './scenarios/map';
+import type { ScenarioSet } from './scenarios/scenario';
+import { settingsScenarios, storageScenarios } from './scenarios/settings';
+import { calendarScenarios, todayScenarios } from './scenarios/today';
+
+/** Named states of the app. In a browser, open one with ?scenario=NAME. */
+export const scenarios: ScenarioSet = {
+  ...compassScenarios,
+  ...todayScenarios,
+  ...calendarScenarios,
+  ...firstRunScenarios,
+  ...locationScenarios,
+  ...settingsScenarios,
+  ...storageScenarios,
+  ...mapScenarios,
+  ...arScenarios,
+};
