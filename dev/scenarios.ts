@@ -1,9 +1,10 @@
 import { arScenarios } from './scenarios/ar';
+import { benchmarkScenarios } from './scenarios/benchmark';
 import { compassScenarios } from './scenarios/compass';
 import { firstRunScenarios, locationScenarios } from './scenarios/locations';
 import { mapScenarios } from './scenarios/map';
 import type { ScenarioSet } from './scenarios/scenario';
-import { settingsScenarios, storageScenarios } from './scenarios/settings';
+import { failureScenarios, settingsScenarios } from './scenarios/settings';
 import { calendarScenarios, todayScenarios } from './scenarios/today';
 
 /** Named states of the app. In a browser, open one with ?scenario=NAME. */
@@ -14,7 +15,8 @@ export const scenarios: ScenarioSet = {
   ...firstRunScenarios,
   ...locationScenarios,
   ...settingsScenarios,
-  ...storageScenarios,
+  ...failureScenarios,
   ...mapScenarios,
   ...arScenarios,
+  ...benchmarkScenarios,
 };

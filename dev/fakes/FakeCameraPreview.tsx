@@ -28,6 +28,7 @@ export function FakeCameraPreview({ store, onError }: CameraPreviewProps & { sto
     if (camera === 'broken') onError();
   }, [camera, onError]);
   if (camera === 'broken') return null;
+  if (camera === 'throws') throw new Error('Simulated render error');
 
   const { width, height, focalLength } = createViewport(size);
   const skyline = createSequence(0, 60).map((index) => {

@@ -32,7 +32,7 @@ export type DeviceState = {
   tiltDeg: number;
   accuracyLevel: number;
 
-  camera: 'night' | 'day' | 'broken';
+  camera: 'night' | 'day' | 'broken' | 'throws';
   map: 'unconfigured' | 'dark' | 'bright' | 'cached' | 'slow' | 'refused' | 'broken';
   searchResponse: 'results' | 'pending' | 'rateLimited';
 };

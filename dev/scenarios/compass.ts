@@ -33,7 +33,7 @@ const fixedScenarios = applyDefaults(
     'compass-two-rises': {
       site: sites.OSTERSUND,
       selectedTime: '2024-07-02T12:00+02:00',
-      expectedTexts: ['Rose 00:14', 'Sets 20:18', 'Rises 23:5'],
+      expectedTexts: ['Rose 00:14', 'Sets 20:18', 'Rises 23:59'],
     },
     'compass-23-hour-day': {
       site: sites.NEW_YORK,

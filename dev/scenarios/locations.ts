@@ -26,6 +26,7 @@ function createCoordinateSteps(name: string, lat: string, lon: string): Step[] {
 
 export const firstRunScenarios: ScenarioSet = {
   'first-run': {
+    isFreshInstall: true,
     locationPermission: 'undetermined',
     expectedTexts: ['Use my location', 'Choose a location'],
   },

@@ -15,6 +15,8 @@ export type Scenario = Partial<DeviceState> & {
   /** Saved and active. The phone is also there, unless `gpsPosition` is set. */
   site?: Site;
   otherSites?: Site[];
+  /** Starts with empty storage. */
+  isFreshInstall?: boolean;
   temporaryLocation?: LocationDraft;
   lastGpsFix?: GpsFix;
   /** A fixed selected time; without it the time is live. */
@@ -23,6 +25,8 @@ export type Scenario = Partial<DeviceState> & {
   steps?: Step[];
   /** Text that the screen shows after the steps; the tests and the screenshot script check it. */
   expectedTexts: string[];
+  /** The scenario provokes an error, which React logs. */
+  logsError?: boolean;
 };
 
 export type ScenarioSet = Record<string, Scenario>;
@@ -38,8 +42,10 @@ export function toDeviceState(scenario: Omit<Scenario, 'expectedTexts'>): Partia
     lastGpsFix = null,
     selectedTime,
     settings,
+    isFreshInstall,
     ...device
   } = scenario;
+  if (isFreshInstall) return device;
   const locations = [...(site ? [site] : []), ...otherSites].map((savedSite) => ({
     ...savedSite,
     source: 'search',

@@ -20,7 +20,7 @@ export const settingsScenarios = applyDefaults(
   },
 );
 
-export const storageScenarios: ScenarioSet = {
+export const failureScenarios: ScenarioSet = {
   'storage-damaged': {
     storedItems: { 'moonward.locations': '{"version":1,"locat' },
     expectedTexts: ['couldn’t be read'],
@@ -28,6 +28,12 @@ export const storageScenarios: ScenarioSet = {
   'storage-newer-version': {
     storedItems: { 'moonward.locations': '{"version":2}' },
     expectedTexts: ['newer Moonward'],
+  },
+  'render-error': {
+    camera: 'throws',
+    steps: [{ press: 'AR' }],
+    logsError: true,
+    expectedTexts: ['Something went wrong'],
   },
   'storage-read-failed': {
     storageFailure: 'read',

@@ -51,7 +51,7 @@ export const todayScenarios = applyDefaults(
     'today-two-rises': {
       site: sites.OSTERSUND,
       selectedTime: '2024-07-02T12:00+02:00',
-      expectedTexts: ['00:14', '23:5', 'twilight all night'],
+      expectedTexts: ['00:14', '23:59', 'twilight all night'],
     },
     'today-12-hour': {
       site: sites.LONG_NAME_SITE,

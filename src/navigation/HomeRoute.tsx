@@ -1,10 +1,9 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useState } from 'react';
 import {
   ActiveLocationProvider,
   useOptionalActiveLocation,
 } from '../features/locations/activeLocation';
-import { useSettingsStore } from '../features/settings/settingsStore';
+import type { Settings } from '../features/settings/settingsStore';
 import { ArScreen } from '../screens/ArScreen';
 import { CalendarScreen } from '../screens/CalendarScreen';
 import { CompassScreen } from '../screens/CompassScreen';
@@ -21,15 +20,14 @@ const VIEW_ROUTES = { today: 'Today', compass: 'Compass', map: 'Map', ar: 'AR' }
 const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 /** Shows the tabs once there is a location, and until then asks for one. */
-export function HomeRoute() {
+export function HomeRoute({ initialView }: { initialView: Settings['defaultView'] }) {
   const location = useOptionalActiveLocation();
-  const settingsStore = useSettingsStore();
-  const [initialRouteName] = useState(VIEW_ROUTES[settingsStore.getState().defaultView]);
+
   if (!location) return <WelcomeScreen />;
   return (
     <ActiveLocationProvider value={location}>
       <Tab.Navigator
-        initialRouteName={initialRouteName}
+        initialRouteName={VIEW_ROUTES[initialView]}
         backBehavior="history"
         tabBar={renderTabBar}
         screenOptions={{ headerShown: false }}

@@ -1,6 +1,6 @@
 import { useFonts } from 'expo-font';
 import { type PropsWithChildren, useEffect, useState } from 'react';
-import { ErrorBoundary, useErrorBoundary } from 'react-error-boundary';
+import { useErrorBoundary } from 'react-error-boundary';
 import { FONT_ASSETS } from '../config/fonts';
 import { GpsStoreProvider } from '../features/locations/gpsStore';
 import { LocationStoreProvider } from '../features/locations/locationStore';
@@ -9,7 +9,6 @@ import { GeocoderProvider } from '../features/search/usePlaceSearch';
 import { SettingsStoreProvider } from '../features/settings/settingsStore';
 import { StorageNotice } from '../features/storage/StorageNotice';
 import { TimeStoreProvider } from '../features/time/timeStore';
-import { ErrorScreen } from '../screens/ErrorScreen';
 import { useServices } from '../services/ServicesContext';
 import { loadRuntime, type Runtime } from './runtime';
 
@@ -37,13 +36,7 @@ export function RuntimeProvider({ children }: PropsWithChildren) {
           <TimeStoreProvider value={runtime.timeStore}>
             <SensorAvailabilityProvider value={runtime.sensorAvailability}>
               <GeocoderProvider value={runtime.geocoder}>
-                {/* Returning to the current time escapes an error that a selected time causes. */}
-                <ErrorBoundary
-                  FallbackComponent={ErrorScreen}
-                  onReset={runtime.timeStore.selectLiveTime}
-                >
-                  {children}
-                </ErrorBoundary>
+                {children}
                 <StorageNotice document={runtime.documents.settings} subject="settings" />
                 <StorageNotice document={runtime.documents.locations} subject="saved locations" />
               </GeocoderProvider>

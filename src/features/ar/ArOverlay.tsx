@@ -8,7 +8,7 @@ import type { Rect, Size } from '../../math/plane';
 import { MoonMarker } from '../moon/MoonMarker';
 import type { MoonSnapshot } from '../moon/moonDay';
 import { describeMoonStatus } from '../moon/moonWording';
-import type { DisplayFormat } from '../settings/useDisplayFormat';
+import type { DisplayFormat } from '../settings/displayFormat';
 import { MoonPointer } from './MoonPointer';
 import { SkyAnchor, type SkyView } from './SkyAnchor';
 import { SkyScene } from './SkyScene';

@@ -6,7 +6,7 @@ import { type AppTextProps, DrawingText } from '../../components/AppText';
 import { colors, radii, spacing } from '../../config/theme';
 import { HorizonEventMarker } from '../moon/HorizonEventMarker';
 import { getCompassPoint } from '../settings/angleFormat';
-import type { DisplayFormat } from '../settings/useDisplayFormat';
+import type { DisplayFormat } from '../settings/displayFormat';
 import { SkyAnchor, type SkyView } from './SkyAnchor';
 import { SkyLines } from './SkyLines';
 import { createHorizonScene, type PathScene } from './arScene';

@@ -13,7 +13,6 @@ export {
   getDayPath,
   getHorizonEvents,
   getMoonPath,
-  type MoonPath,
   type PathSegment,
   splitPathAtHorizon,
 } from './moonPath';

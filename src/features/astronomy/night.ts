@@ -61,7 +61,7 @@ function intersectRanges(firstRanges: TimeRange[], secondRanges: TimeRange[]): T
 }
 
 /** A night's time span, which is cheap to compute and selects the night to evaluate. */
-export type NightBounds = Pick<Night, 'range' | 'sunsetMs' | 'sunriseMs'> & { isSunUp: boolean };
+type NightBounds = Pick<Night, 'range' | 'sunsetMs' | 'sunriseMs'> & { isSunUp: boolean };
 
 /** Returns one entry per solar day, in time order, covering every instant of `range`. */
 export function findNightBounds(range: TimeRange, observer: Observer): NightBounds[] {

@@ -8,7 +8,7 @@ import { assertObserver } from './validation';
 export type LocalVector = { east: number; north: number; up: number; distanceKm: number };
 
 /** Converts a geocentric equatorial `vector` at `timeMs` to the observer's local frame. */
-export type LocalTransform = (vector: Vector, timeMs: number) => LocalVector;
+type LocalTransform = (vector: Vector, timeMs: number) => LocalVector;
 
 const { sin, cos, tan, asin, atan2, sqrt } = Math;
 

@@ -23,7 +23,7 @@ export type MonthCell = {
 };
 
 /** The day's first rise, or the reason that it has none. */
-export type RiseSummary = { timeMs: number } | 'alwaysUp' | 'alwaysDown' | 'noRise';
+type RiseSummary = { timeMs: number } | 'alwaysUp' | 'alwaysDown' | 'noRise';
 
 const NOON_MINUTE_OF_DAY = 12 * 60;
 

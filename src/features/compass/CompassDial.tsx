@@ -7,7 +7,7 @@ import { colors } from '../../config/theme';
 import { getDirectionDeg, getDistance, getPolarPoint, type Point } from '../../math/plane';
 import { MoonMarker } from '../moon/MoonMarker';
 import type { MoonSnapshot } from '../moon/moonDay';
-import type { DisplayFormat } from '../settings/useDisplayFormat';
+import type { DisplayFormat } from '../settings/displayFormat';
 import { BezelLabels, EventMarkers, PathLabel, Upright } from './DialAnnotations';
 import { DialFace } from './DialFace';
 import { describeDial } from './compassWording';

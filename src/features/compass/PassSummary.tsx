@@ -3,7 +3,7 @@ import { AppText } from '../../components/AppText';
 import { spacing } from '../../config/theme';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import type { MoonSnapshot } from '../moon/moonDay';
-import type { DisplayFormat } from '../settings/useDisplayFormat';
+import type { DisplayFormat } from '../settings/displayFormat';
 import { describeMissingEvents, listPassEvents } from './compassWording';
 
 export function PassSummary({

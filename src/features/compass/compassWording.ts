@@ -3,7 +3,7 @@ import { getHorizonEvents, isInMoonPass, type MoonEvent, type MoonPosition } fro
 import type { MoonSnapshot } from '../moon/moonDay';
 import { getDayFlag, getEventVerb, MISSING_EVENT_MESSAGES } from '../moon/moonWording';
 import { formatBearing, formatDegrees, formatHeight } from '../settings/angleFormat';
-import type { DisplayFormat } from '../settings/useDisplayFormat';
+import type { DisplayFormat } from '../settings/displayFormat';
 import { toDisplayTime } from '../time/localDay';
 
 export const FACING_TOLERANCE_DEG = 3;

@@ -3,7 +3,7 @@ import { createSequence, getConsecutivePairs } from '../../math/numbers';
 import { getPolarPoint, type Point } from '../../math/plane';
 import type { SkyPoint } from '../astronomy';
 
-export type SkyDirection = Pick<SkyPoint, 'azimuthDeg' | 'altitudeDeg'>;
+type SkyDirection = Pick<SkyPoint, 'azimuthDeg' | 'altitudeDeg'>;
 
 const HORIZON_RADIUS_FRACTION = 0.62;
 const BEZEL_WIDTH = 26;

@@ -13,7 +13,7 @@ export type DialLabel = Circle & { id: string; text: string; tone: DialTone | 's
 
 export const ALTITUDE_RINGS_DEG = [30, 60];
 export const HOUR_DOT_RADIUS = 3;
-export const EVENT_MARKER_RADIUS = 10;
+const EVENT_MARKER_RADIUS = 10;
 
 const ORIGIN = { x: 0, y: 0 };
 const PATH_HALF_WIDTH = 1.5;

@@ -6,7 +6,7 @@ import { useLocationState } from './locationStore';
 import { findGpsZone } from './zoneLookup';
 
 export const GPS_LOCATION_NAME = 'Current GPS';
-export const TEMPORARY_LOCATION_ID = 'temporary';
+const TEMPORARY_LOCATION_ID = 'temporary';
 
 const REMOTE_DISTANCE_M = 50_000;
 

@@ -18,7 +18,7 @@ const MAX_FIX_ERROR_M = 500;
 const FIX_TIMEOUT_MS = 20 * SECOND_MS;
 const CHECK_INTERVAL_MS = MINUTE_MS;
 
-export function needsRefresh(fix: GpsFix | null, nowMs: number): boolean {
+function needsRefresh(fix: GpsFix | null, nowMs: number): boolean {
   if (!fix) return true;
   return Math.abs(nowMs - Date.parse(fix.at)) > MAX_FIX_AGE_MS || fix.accuracyM > MAX_FIX_ERROR_M;
 }
@@ -79,7 +79,7 @@ export function createGpsStore({ gps, clock }: Services, locationStore: Location
   };
 }
 
-export type GpsStore = ReturnType<typeof createGpsStore>;
+type GpsStore = ReturnType<typeof createGpsStore>;
 
 export const [GpsStoreProvider, useGpsStore] = createRequiredContext<GpsStore>('GpsStore');
 

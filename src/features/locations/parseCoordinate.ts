@@ -26,6 +26,9 @@ const MAGNITUDE_PATTERN = new RegExp(
 );
 const AFFIX_PATTERN = /^([NSEW]?) ?([+-]?) ?(.*?) ?([NSEW]?)$/;
 
+/** Punctuation, a space, or the position between a hemisphere letter and a number. */
+const PAIR_SEPARATOR_PATTERN = / ?[,;/] ?| |(?<=[NSEW])(?=\d)|(?=[NSEW]\d)/g;
+
 /** Maps typographic variants to the ASCII forms that the patterns use. */
 function normalizeText(text: string): string {
   return text
@@ -102,14 +105,16 @@ export function parseCoordinatePair(text: string): Coordinates | null {
 
   const normalized = normalizeText(text).replace(/^[([]|[)\]]$/g, '');
   const countNumbers = (part: string) => part.match(NUMBER_PATTERN)?.length;
-  const readings = [...normalized.matchAll(/ ?[,;/] ?| /g)].flatMap(({ 0: separator, index }) => {
-    const first = normalized.slice(0, index);
-    const second = normalized.slice(index + separator.length);
-    const coordinates = parseInEitherOrder(first, second);
-    if (!coordinates) return [];
-    // In "51,5 0,12" only the space leaves both parts in the same notation.
-    return { coordinates, isBalanced: countNumbers(first) === countNumbers(second) };
-  });
+  const readings = [...normalized.matchAll(PAIR_SEPARATOR_PATTERN)].flatMap(
+    ({ 0: separator, index }) => {
+      const first = normalized.slice(0, index);
+      const second = normalized.slice(index + separator.length);
+      const coordinates = parseInEitherOrder(first, second);
+      if (!coordinates) return [];
+      // In "51,5 0,12" only the space leaves both parts in the same notation.
+      return { coordinates, isBalanced: countNumbers(first) === countNumbers(second) };
+    },
+  );
   const [reading, ...otherReadings] =
     readings.length > 1 ? readings.filter(({ isBalanced }) => isBalanced) : readings;
   return reading && otherReadings.length === 0 ? reading.coordinates : null;

@@ -8,7 +8,7 @@ import { getHorizonEvents, isInMoonPass, type MoonEvent, type MoonPass } from '.
 import type { Coordinates } from '../locations/location';
 import type { MoonDay, MoonSnapshot } from '../moon/moonDay';
 import { formatDegrees, formatHeight, formatPreciseBearing } from '../settings/angleFormat';
-import type { DisplayFormat } from '../settings/useDisplayFormat';
+import type { DisplayFormat } from '../settings/displayFormat';
 import { getMapOrigin } from './polarFrame';
 
 /** A geodesic from the location toward the moon, with its label unless `text` is empty. */

@@ -5,7 +5,7 @@ import type { Rect, Size } from '../../math/plane';
 import type { MapCamera, MapOverlay } from '../../services/tileMap';
 import { MoonMarker } from '../moon/MoonMarker';
 import type { MoonSnapshot } from '../moon/moonDay';
-import type { DisplayFormat } from '../settings/useDisplayFormat';
+import type { DisplayFormat } from '../settings/displayFormat';
 import { findCoveredLabels, layOutDayLabels, layOutSelection, MAP_MOON_SIZE } from './labelLayout';
 import { createProjection } from './mercator';
 import { EMPTY_OVERLAY, toLabelFeatures, toLineFeatures } from './overlayFeatures';

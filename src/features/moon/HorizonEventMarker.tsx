@@ -6,7 +6,7 @@ import { colors, radii } from '../../config/theme';
 import type { MoonEvent } from '../astronomy';
 
 export const EVENT_ICONS = { rise: ArrowUp, transit: ArrowUpToLine, set: ArrowDown };
-export const EVENT_MARKER_SIZE = 22;
+const EVENT_MARKER_SIZE = 22;
 
 export function HorizonEventMarker({ event, isDimmed }: { event: MoonEvent; isDimmed?: boolean }) {
   const Icon = EVENT_ICONS[event.type];

@@ -1,7 +1,7 @@
 import { HOUR_MS } from '../../math/durations';
 import type { DayPath, MoonEvent, Phase } from '../astronomy';
 import { formatBearing, formatHeight } from '../settings/angleFormat';
-import type { DisplayFormat } from '../settings/useDisplayFormat';
+import type { DisplayFormat } from '../settings/displayFormat';
 import { formatDuration } from '../time/timeFormat';
 import type { MoonSnapshot } from './moonDay';
 

@@ -1,6 +1,6 @@
 import { getAngleDifference, normalizeDegrees } from '../../math/angles';
 
-export const FILTER_FACTOR = 0.15;
+const FILTER_FACTOR = 0.15;
 export const FILTER_INTERVAL_MS = 1000 / 30;
 
 /** After this many steps without a new sample, under 0.01° of a 180° turn remains. */

@@ -7,7 +7,7 @@ import { parseCoordinatePair } from '../locations/parseCoordinate';
 
 export const [GeocoderProvider, useGeocoder] = createRequiredContext<Geocoder>('Geocoder');
 
-export type SearchState =
+type SearchState =
   | { status: 'idle' | 'searching' | 'none' | 'offline' | 'unavailable' | 'tooLong' }
   | { status: 'results'; results: GeocodeResult[] };
 

@@ -27,7 +27,7 @@ export function createSettingsStore(uses24HourClock: boolean) {
   }));
 }
 
-export type SettingsStore = ReturnType<typeof createSettingsStore>;
+type SettingsStore = ReturnType<typeof createSettingsStore>;
 
 export function selectSearchServerUrl(settings: Settings): string {
   return settings.searchServerUrl ?? DEFAULT_SEARCH_SERVER_URL;

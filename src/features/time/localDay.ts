@@ -34,7 +34,7 @@ export function getLocalDay(localDate: string, timeZone: string): TimeRange {
   };
 }
 
-export function isSkippedDate(localDate: string, timeZone: string): boolean {
+function isSkippedDate(localDate: string, timeZone: string): boolean {
   const { startMs, endMs } = getLocalDay(localDate, timeZone);
   return startMs === endMs;
 }
@@ -61,7 +61,7 @@ export function toDisplayTime(timeMs: number, timeZone: string) {
   return rounded.day === exact.day ? rounded : exact;
 }
 
-export function getMinuteOfDay(timeMs: number, timeZone: string): number {
+function getMinuteOfDay(timeMs: number, timeZone: string): number {
   const { hour, minute } = toDisplayTime(timeMs, timeZone);
   return hour * 60 + minute;
 }

@@ -43,7 +43,7 @@ export function createTimeStore(clock: Services['clock']) {
   };
 }
 
-export type TimeStore = ReturnType<typeof createTimeStore>;
+type TimeStore = ReturnType<typeof createTimeStore>;
 
 export const [TimeStoreProvider, useTimeStore] = createRequiredContext<TimeStore>('TimeStore');
 

@@ -10,7 +10,7 @@ import { EVENT_ICONS } from '../moon/HorizonEventMarker';
 import type { MoonDay } from '../moon/moonDay';
 import { getDayFlag, MISSING_EVENT_MESSAGES } from '../moon/moonWording';
 import { formatBearing, formatHeight, getCompassPoint } from '../settings/angleFormat';
-import type { DisplayFormat } from '../settings/useDisplayFormat';
+import type { DisplayFormat } from '../settings/displayFormat';
 import { listEventEntries } from './eventEntries';
 
 const EVENT_TITLES = { rise: 'Rise', transit: 'Transit', set: 'Set' };

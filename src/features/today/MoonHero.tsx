@@ -9,7 +9,7 @@ import { GlowingMoon } from '../moon/GlowingMoon';
 import type { MoonSnapshot } from '../moon/moonDay';
 import { describeMoonStatus, formatIllumination, PHASE_NAMES } from '../moon/moonWording';
 import { formatBearing, formatHeight } from '../settings/angleFormat';
-import type { DisplayFormat } from '../settings/useDisplayFormat';
+import type { DisplayFormat } from '../settings/displayFormat';
 
 /** Approximate height of everything else that shares the first screenful with the disc. */
 const SURROUNDING_HEIGHT = 652;

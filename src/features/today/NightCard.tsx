@@ -12,7 +12,7 @@ import { type ColorName, colors, spacing } from '../../config/theme';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import type { Night } from '../astronomy';
 import { useActiveLocation } from '../locations/activeLocation';
-import type { DisplayFormat } from '../settings/useDisplayFormat';
+import type { DisplayFormat } from '../settings/displayFormat';
 import { RangeBars, TwilightBands } from '../timeControl/TwilightBands';
 import { describeNight } from './nightWording';
 

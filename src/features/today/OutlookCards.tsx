@@ -8,7 +8,7 @@ import { colors, spacing } from '../../config/theme';
 import type { Night, PhaseEvent } from '../astronomy';
 import { useActiveLocation } from '../locations/activeLocation';
 import { PHASE_NAMES } from '../moon/moonWording';
-import type { DisplayFormat } from '../settings/useDisplayFormat';
+import type { DisplayFormat } from '../settings/displayFormat';
 import { getLocalDate } from '../time/localDate';
 import { formatDate } from '../time/timeFormat';
 import { describeNight } from './nightWording';

@@ -1,5 +1,5 @@
 import type { MoonlightRating, Night, NoDarkSkyReason, TimeRange } from '../astronomy';
-import type { DisplayFormat } from '../settings/useDisplayFormat';
+import type { DisplayFormat } from '../settings/displayFormat';
 
 const MOONLIGHT_TITLES: Record<MoonlightRating, string> = {
   none: 'No moonlight',
