@@ -10,7 +10,7 @@ import which from 'which';
 
 const WEB_BUILD_DIRECTORY = resolve('dist/web');
 
-export type Phone = { width: number; height: number; topInset: number; bottomInset: number };
+type Phone = { width: number; height: number; topInset: number; bottomInset: number };
 
 export const LARGE_PHONE: Phone = { width: 390, height: 844, topInset: 47, bottomInset: 34 };
 export const SMALL_PHONE: Phone = { width: 320, height: 568, topInset: 20, bottomInset: 0 };

@@ -22,7 +22,9 @@ async function captureScenarios(namePattern: RegExp) {
       const { name, scenario, phone } = job;
       const errors: string[] = [];
       const page = await preview.createPage(phone);
-      page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
+      page.on('console', (message) => {
+        if (message.type() === 'error' && !scenario.logsError) errors.push(message.text());
+      });
       page.on('pageerror', (error) => errors.push(error.message));
       try {
         await preview.openScenario(page, name);
