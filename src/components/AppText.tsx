@@ -1,5 +1,12 @@
 import { Text, type TextProps } from 'react-native';
-import { type ColorName, colors, fontFamilies, MAX_FONT_SCALE, typography } from '../config/theme';
+import {
+  type ColorName,
+  colors,
+  fontFamilies,
+  MAX_FONT_SCALE,
+  NATURAL_LINE_HEIGHT_EM,
+  typography,
+} from '../config/theme';
 
 export type AppTextProps = TextProps & {
   variant?: keyof typeof typography;
@@ -39,6 +46,13 @@ export function DrawingText(props: AppTextProps) {
 }
 
 /** Single-line text in a fixed-width slot; it shrinks instead of wrapping or truncating. */
-export function FittedText(props: AppTextProps) {
-  return <AppText numberOfLines={1} adjustsFontSizeToFit {...props} />;
+export function FittedText({ style, ...props }: AppTextProps) {
+  // A fixed line height cannot shrink with the font, so padding supplies the same spacing.
+  const { fontSize, lineHeight } = typography[props.variant ?? 'body'];
+  const metrics = {
+    lineHeight: undefined,
+    includeFontPadding: false,
+    paddingVertical: (lineHeight - fontSize * NATURAL_LINE_HEIGHT_EM) / 2,
+  };
+  return <AppText numberOfLines={1} adjustsFontSizeToFit style={[metrics, style]} {...props} />;
 }

@@ -68,6 +68,9 @@ export const typography = {
   },
 } as const;
 
+/** Inter's own line height, as a multiple of the font size. */
+export const NATURAL_LINE_HEIGHT_EM = 1.21;
+
 /** Upper bound on the system text size multiplier. */
 export const MAX_FONT_SCALE = 1.3;
 

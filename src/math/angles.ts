@@ -2,7 +2,6 @@ export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Wraps `angleDeg` into [0, 360). */
 export function normalizeDegrees(angleDeg: number): number {
-  'worklet';
   return ((angleDeg % 360) + 360) % 360;
 }
 

@@ -1,8 +1,5 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import {
-  ActiveLocationProvider,
-  useOptionalActiveLocation,
-} from '../features/locations/activeLocation';
+import { useOptionalActiveLocation } from '../features/locations/activeLocation';
 import type { Settings } from '../features/settings/settingsStore';
 import { ArScreen } from '../screens/ArScreen';
 import { CalendarScreen } from '../screens/CalendarScreen';
@@ -11,6 +8,7 @@ import { MapScreen } from '../screens/MapScreen';
 import { TodayScreen } from '../screens/TodayScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
 import { TabBar } from './TabBar';
+import { TabLocationProvider } from './TabLocationProvider';
 import type { TabParamList } from './routes';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -25,19 +23,20 @@ export function HomeRoute({ initialView }: { initialView: Settings['defaultView'
 
   if (!location) return <WelcomeScreen />;
   return (
-    <ActiveLocationProvider value={location}>
-      <Tab.Navigator
-        initialRouteName={VIEW_ROUTES[initialView]}
-        backBehavior="history"
-        tabBar={renderTabBar}
-        screenOptions={{ headerShown: false }}
-      >
-        <Tab.Screen name="Today" component={TodayScreen} />
-        <Tab.Screen name="Compass" component={CompassScreen} />
-        <Tab.Screen name="Map" component={MapScreen} />
-        <Tab.Screen name="AR" component={ArScreen} />
-        <Tab.Screen name="Calendar" component={CalendarScreen} />
-      </Tab.Navigator>
-    </ActiveLocationProvider>
+    <Tab.Navigator
+      initialRouteName={VIEW_ROUTES[initialView]}
+      backBehavior="history"
+      tabBar={renderTabBar}
+      screenLayout={({ children }) => (
+        <TabLocationProvider location={location}>{children}</TabLocationProvider>
+      )}
+      screenOptions={{ headerShown: false }}
+    >
+      <Tab.Screen name="Today" component={TodayScreen} />
+      <Tab.Screen name="Compass" component={CompassScreen} />
+      <Tab.Screen name="Map" component={MapScreen} />
+      <Tab.Screen name="AR" component={ArScreen} />
+      <Tab.Screen name="Calendar" component={CalendarScreen} />
+    </Tab.Navigator>
   );
 }

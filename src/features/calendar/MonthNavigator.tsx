@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
-import { AppText, FittedText } from '../../components/AppText';
+import { FittedText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { PressableScale } from '../../components/PressableScale';
 import { colors, spacing, TOUCH_TARGET_SIZE } from '../../config/theme';
@@ -30,9 +30,12 @@ export function MonthNavigator({ monthIndex, step = 'month', onChange, onPressTi
       >
         <FittedText variant="titleMedium" style={styles.titleText}>
           {step === 'month' && `${formatDate(firstDate, isNarrow ? 'shortMonth' : 'month')} `}
-          <AppText variant="titleMedium" color={step === 'month' ? 'textSecondary' : 'textPrimary'}>
+          <FittedText
+            variant="titleMedium"
+            color={step === 'month' ? 'textSecondary' : 'textPrimary'}
+          >
             {formatDate(firstDate, 'year')}
-          </AppText>
+          </FittedText>
         </FittedText>
         <ChevronDown size={18} color={colors.accent} />
       </PressableScale>

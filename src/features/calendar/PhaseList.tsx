@@ -51,7 +51,7 @@ export function PhaseList({ initialMonthIndex, onScrollToMonth, onSelectTime }: 
       initialScrollIndex={initialScrollIndex}
       initialNumToRender={3}
       maxToRenderPerBatch={2}
-      windowSize={5}
+      windowSize={3}
       showsVerticalScrollIndicator={false}
       scrollsToTop={false}
       viewabilityConfig={VIEWABILITY_CONFIG}

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef } from 'react';
 import type { MapCamera } from '../../services/tileMap';
 import type { ActiveLocation } from '../locations/activeLocation';
-import { type Coordinates, getDistanceM } from '../locations/location';
+import { type Coordinates, getDistanceM, GPS_LOCATION_ID } from '../locations/location';
 import { createCamera } from './mercator';
 import { getMapOrigin, isPolarLatitude } from './polarFrame';
 import { useMapCamera } from './useMapCamera';
@@ -16,7 +16,7 @@ export function useLocationCamera(location: ActiveLocation) {
   const framedCoordinates = useRef<Coordinates>(location);
 
   useEffect(() => {
-    const toleranceM = location.source === 'gps' ? MAX_GPS_DRIFT_M : 0;
+    const toleranceM = location.id === GPS_LOCATION_ID ? MAX_GPS_DRIFT_M : 0;
     if (getDistanceM(framedCoordinates.current, location) <= toleranceM) return;
     framedCoordinates.current = location;
     requestCamera(createCamera(getMapOrigin(location)));

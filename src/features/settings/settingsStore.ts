@@ -1,7 +1,8 @@
 import * as z from 'zod/mini';
-import { createStore, useStore } from 'zustand';
+import { createStore } from 'zustand';
 import { DEFAULT_SEARCH_SERVER_URL } from '../../config/environment';
 import { createRequiredContext } from '../../hooks/createRequiredContext';
+import { useFocusedStore } from '../../hooks/useFocusedStore';
 import { parseServerUrl } from './parseServerUrl';
 
 export const settingSchemas = {
@@ -37,5 +38,5 @@ export const [SettingsStoreProvider, useSettingsStore] =
   createRequiredContext<SettingsStore>('SettingsStore');
 
 export function useSettings(): Settings {
-  return useStore(useSettingsStore());
+  return useFocusedStore(useSettingsStore(), (settings) => settings);
 }
