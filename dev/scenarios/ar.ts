@@ -60,6 +60,6 @@ export const arScenarios = applyDefaults(
       expectedTexts: ['Camera access is off', 'Open Settings'],
     },
     'ar-camera-failed': { camera: 'broken', expectedTexts: ['The camera didn’t start'] },
-    'ar-no-magnetometer': { hasMagnetometer: false, expectedTexts: ['AR needs a compass sensor'] },
+    'ar-no-magnetometer': { hasMagnetometer: false, expectedTexts: ['AR needs a compass'] },
   },
 );

@@ -12,7 +12,7 @@ export const todayScenarios = applyDefaults(
       expectedTexts: ['Sunset', 'Times assume a flat horizon'],
     },
     'today-new-moon': {
-      selectedTime: '2027-01-07T20:24Z',
+      selectedTime: '2027-01-07T21:00Z',
       expectedTexts: ['New moon', 'No moonlight', 'Below the horizon'],
     },
     'today-thin-crescent': {

@@ -90,5 +90,5 @@ const styles = StyleSheet.create({
   },
   titles: { flex: 1 },
   content: { paddingHorizontal: spacing.lg, gap: spacing.lg },
-  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, gap: spacing.sm },
+  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg, gap: spacing.sm },
 });

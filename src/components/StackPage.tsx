@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ComponentPropsWithRef, PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../config/theme';
@@ -34,11 +34,13 @@ export function StackPage({ title, footer, children }: Props) {
   );
 }
 
-export function PageScrollView({ children }: PropsWithChildren) {
+export function PageScrollView(props: ComponentPropsWithRef<typeof ScrollView>) {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>
-      {children}
-    </ScrollView>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.scrollContent}
+      {...props}
+    />
   );
 }
 

@@ -22,7 +22,7 @@ const CAMERA_DENIED = {
 const OBSTACLES = {
   noMagnetometer: {
     icon: Compass,
-    title: 'AR needs a compass sensor',
+    title: 'AR needs a compass',
     message:
       'This phone has no magnetometer, so it can’t tell which way the camera points. The compass and the map show the same path.',
   },

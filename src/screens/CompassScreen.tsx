@@ -119,7 +119,7 @@ const styles = StyleSheet.create({
     minHeight: '100%',
     backgroundColor: colors.background,
   },
-  instrument: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xs },
+  instrument: { alignItems: 'center', gap: 6, paddingVertical: 2 },
   summary: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs, paddingBottom: spacing.xs },
   timeControl: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });

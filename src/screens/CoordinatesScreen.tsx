@@ -1,5 +1,6 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import type { ScrollView } from 'react-native';
 import { Confirmation } from '../components/Confirmation';
 import { Sheet } from '../components/Sheet';
 import { PageScrollView, StackPage } from '../components/StackPage';
@@ -14,6 +15,7 @@ export function CoordinatesScreen() {
   const returnHome = useReturnHome();
   const [isSaved, setIsSaved] = useState(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const scrollView = useRef<ScrollView>(null);
   const fields = useCoordinateFields();
   const form = useLocationForm({ spot: fields.spot, onDone: () => setIsSaved(true) });
 
@@ -28,7 +30,11 @@ export function CoordinatesScreen() {
 
   return (
     <StackPage title="Enter coordinates" footer={<SaveActions form={form} />}>
-      <PageScrollView>
+      {/* The zone warning shortens this view; the choice that it asks for is at the end. */}
+      <PageScrollView
+        ref={scrollView}
+        onLayout={() => form.isZoneMissing && scrollView.current?.scrollToEnd()}
+      >
         <CoordinateFields fields={fields} form={form} />
       </PageScrollView>
       {blockedAction && (

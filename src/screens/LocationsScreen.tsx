@@ -26,6 +26,7 @@ import { SearchField } from '../features/search/SearchField';
 import { SearchResults } from '../features/search/SearchResults';
 import { splitDisplayName } from '../features/search/displayName';
 import { usePlaceSearch } from '../features/search/usePlaceSearch';
+import { useWindowLayout } from '../hooks/useWindowLayout';
 import { useReturnHome } from '../navigation/useReturnHome';
 
 export function LocationsScreen() {
@@ -35,6 +36,7 @@ export function LocationsScreen() {
   const storedLocations = useLocationState((state) => state.locations);
   const locations = useMemo(() => sortLocations(storedLocations), [storedLocations]);
   const activeId = useOptionalActiveLocation()?.id;
+  const { isNarrow } = useWindowLayout();
   const search = usePlaceSearch();
   const [editedLocation, setEditedLocation] = useState<SavedLocation | null>(null);
   const [newSpot, setNewSpot] = useState<
@@ -62,13 +64,13 @@ export function LocationsScreen() {
   const footer = (
     <ButtonRow>
       <Button
-        icon={MapIcon}
+        icon={isNarrow ? undefined : MapIcon}
         label="Pick on map"
         variant="secondary"
         onPress={() => navigation.navigate('MapPicker')}
       />
       <Button
-        icon={Plus}
+        icon={isNarrow ? undefined : Plus}
         label="Enter coordinates"
         onPress={() => navigation.navigate('Coordinates')}
       />

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { GeocodeResult } from '../api/nominatim';
 import { IconButton } from '../components/IconButton';
 import { Pill } from '../components/Pill';
+import { StatusBarScrim } from '../components/StatusBarScrim';
 import { spacing, TOUCH_TARGET_SIZE } from '../config/theme';
 import { useActiveLocation } from '../features/locations/activeLocation';
 import type { Coordinates } from '../features/locations/location';
@@ -87,6 +88,7 @@ export function MapScreen() {
         description={`Map of the moon’s direction from ${location.name}. ${moonStatus}`}
         onLongPress={dropPin}
       />
+      <StatusBarScrim />
       <View {...topProps}>
         <View style={styles.searchRow}>
           <View style={styles.searchField}>

@@ -13,7 +13,7 @@ import { MoonIllustration } from '../features/moon/MoonIllustration';
 
 const ACCESS_OFF = {
   icon: LocateOff,
-  title: 'Where are you watching from?',
+  title: 'Where will you be?',
   message:
     'Location access is off, and that’s fine. Choose a place and everything else works as usual.',
 };

@@ -103,8 +103,10 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.textPrimary,
-    backgroundColor: colors.lineCasing,
-    opacity: 0.45,
+    outlineWidth: 1,
+    outlineStyle: 'solid',
+    outlineColor: colors.lineCasing,
+    opacity: 0.6,
   },
   translucent: { opacity: 0.35 },
 });

@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { FloatingNote } from '../../components/FloatingNote';
 import { Pill } from '../../components/Pill';
+import { StatusBarScrim } from '../../components/StatusBarScrim';
 import { colors, spacing } from '../../config/theme';
 import { useFloatingLayout } from '../../hooks/useFloatingLayout';
 import { useIsScreenActive } from '../../hooks/useIsScreenActive';
@@ -54,12 +55,13 @@ export function ArView({ onCameraError, onPressLocation, onPressInterference }: 
           visibleArea={freeArea}
         />
       )}
+      <StatusBarScrim />
       <View {...topProps}>
         <View style={styles.pills}>
-          <LocationPill hasIcon={!isNarrow} hasOffset={!isNarrow} onPress={onPressLocation} />
+          <LocationPill hasIcon={!isNarrow} onPress={onPressLocation} />
           <View>
             <Pill
-              icon={Moon}
+              icon={isNarrow ? undefined : Moon}
               tone="floating"
               label={`${formatBearing(azimuthDeg, format.bearing)} · ${formatHeight(altitudeDeg)}`}
             />

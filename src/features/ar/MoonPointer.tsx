@@ -8,7 +8,7 @@ import { useThrottledStore } from '../../hooks/useThrottledStore';
 import type { Rect } from '../../math/plane';
 import type { Direction } from '../orientation/attitude';
 import { OFF_SCREEN, type SkyView } from './SkyAnchor';
-import { SkyLabel } from './SkyScene';
+import { SkyLabel } from './SkyLabel';
 import { getAngleFromAxisDeg, getEdgeArrow } from './arProjection';
 import { type PoseStore, selectCameraAxes } from './useCameraAxes';
 

@@ -1,36 +1,18 @@
-import { memo, type PropsWithChildren, useMemo } from 'react';
+import { Fragment, memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
-import { Anchored } from '../../components/Anchored';
-import { type AppTextProps, DrawingText } from '../../components/AppText';
-import { colors, radii, spacing } from '../../config/theme';
+
+import { colors, radii } from '../../config/theme';
 import { HorizonEventMarker } from '../moon/HorizonEventMarker';
 import { getCompassPoint } from '../settings/angleFormat';
 import type { DisplayFormat } from '../settings/displayFormat';
 import { SkyAnchor, type SkyView } from './SkyAnchor';
+import { SkyLabel } from './SkyLabel';
 import { SkyLines } from './SkyLines';
-import { createHorizonScene, type PathScene } from './arScene';
+import { createHorizonScene, offsetDirection, type PathScene } from './arScene';
 
-const EVENT_LABEL_OFFSET = { x: 0, y: -26 };
-const HOUR_LABEL_DISTANCE_Y = 24;
-
-export function SkyLabel({ isInverted, ...textProps }: AppTextProps & { isInverted?: boolean }) {
-  return (
-    <View style={[styles.label, isInverted && styles.invertedLabel]}>
-      <DrawingText
-        variant="caption"
-        weight="semibold"
-        color={isInverted ? 'onAccent' : 'textPrimary'}
-        {...textProps}
-      />
-    </View>
-  );
-}
-
-/** Moves the origin of `children` to the centre of the enclosing SkyAnchor. */
-function AnchorOrigin({ children }: PropsWithChildren) {
-  return <View style={styles.origin}>{children}</View>;
-}
+/** Distance in points from an hour point to the centre of its label, for each time format. */
+const HOUR_LABEL_DISTANCE = { 12: 44, 24: 37 };
 
 type Props = SkyView & { scene: PathScene; format: DisplayFormat };
 
@@ -38,7 +20,7 @@ type Props = SkyView & { scene: PathScene; format: DisplayFormat };
 export const SkyScene = memo(function SkyScene({ scene, format, ...view }: Props) {
   const { northOffsetDeg, northRef, angleUnit } = format.bearing;
   const horizon = useMemo(() => createHorizonScene(northOffsetDeg), [northOffsetDeg]);
-  const hourLabelDistanceX = format.timeFormat === 12 ? 48 : 40;
+  const hourLabelOffsetRad = HOUR_LABEL_DISTANCE[format.timeFormat] / view.viewport.focalLength;
 
   return (
     <>
@@ -87,34 +69,30 @@ export const SkyScene = memo(function SkyScene({ scene, format, ...view }: Props
         );
       })}
       {scene.hours.map(({ timeMs, isUp, direction, labelNormal }) => (
-        <SkyAnchor key={timeMs} {...view} testID="ar-hour-point" direction={direction}>
-          <View style={[styles.hourDot, !isUp && styles.belowHorizonDot]} />
+        <Fragment key={timeMs}>
+          <SkyAnchor {...view} testID="ar-hour-point" direction={direction}>
+            <View style={[styles.hourDot, !isUp && styles.belowHorizonDot]} />
+          </SkyAnchor>
           {labelNormal && (
-            <AnchorOrigin>
-              <Anchored
-                point={{
-                  x: labelNormal.x * hourLabelDistanceX,
-                  y: labelNormal.y * HOUR_LABEL_DISTANCE_Y,
-                }}
-              >
-                <SkyLabel color={isUp ? 'textPrimary' : 'belowHorizon'}>
-                  {format.formatTime(timeMs)}
-                </SkyLabel>
-              </Anchored>
-            </AnchorOrigin>
+            <SkyAnchor
+              {...view}
+              direction={offsetDirection(direction, labelNormal, hourLabelOffsetRad)}
+            >
+              <SkyLabel color={isUp ? 'textPrimary' : 'belowHorizon'}>
+                {format.formatTime(timeMs)}
+              </SkyLabel>
+            </SkyAnchor>
           )}
-        </SkyAnchor>
+        </Fragment>
       ))}
       {scene.events.map(({ event, direction }) => (
         <SkyAnchor key={event.timeMs} {...view} direction={direction}>
           <HorizonEventMarker event={event} />
-          <AnchorOrigin>
-            <Anchored point={EVENT_LABEL_OFFSET}>
-              <SkyLabel isInverted>
-                {event.type === 'rise' ? 'Rise' : 'Set'} {format.formatTimeWithDay(event.timeMs)}
-              </SkyLabel>
-            </Anchored>
-          </AnchorOrigin>
+          <View style={styles.eventLabel}>
+            <SkyLabel isInverted>
+              {event.type === 'rise' ? 'Rise' : 'Set'} {format.formatTimeWithDay(event.timeMs)}
+            </SkyLabel>
+          </View>
         </SkyAnchor>
       ))}
     </>
@@ -122,14 +100,7 @@ export const SkyScene = memo(function SkyScene({ scene, format, ...view }: Props
 });
 
 const styles = StyleSheet.create({
-  label: {
-    paddingHorizontal: spacing.sm,
-    paddingVertical: 3,
-    borderRadius: radii.pill,
-    backgroundColor: colors.overlay,
-  },
-  invertedLabel: { backgroundColor: colors.textPrimary },
-  origin: { position: 'absolute', left: '50%', top: '50%' },
+  eventLabel: { position: 'absolute', top: 2, left: 0, right: 0, alignItems: 'center' },
   hourDot: {
     width: 12,
     height: 12,

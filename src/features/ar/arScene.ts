@@ -1,14 +1,12 @@
-import { getAngleDifference, RADIANS_PER_DEGREE } from '../../math/angles';
+import { vec3 } from 'gl-matrix';
 import { HOUR_MS, MINUTE_MS } from '../../math/durations';
 import { createSequence, getConsecutivePairs } from '../../math/numbers';
-import type { Point } from '../../math/plane';
+
 import {
   findPreviousMoonEvent,
   getHorizonEvents,
   getMoonPath,
-  getMoonPosition,
   type MoonPass,
-  type SkyPoint,
   splitPathAtHorizon,
   type TimeRange,
 } from '../astronomy';
@@ -59,15 +57,25 @@ function getDashes(directions: Direction[]): Direction[][] {
   );
 }
 
-/** Returns the unit normal of the path at `point`, on the lower side for an upright phone. */
-function getLowerNormal(point: SkyPoint, day: MoonDay): Point {
-  const next = getMoonPosition(point.timeMs + 10 * MINUTE_MS, day.site);
-  const x =
-    getAngleDifference(point.azimuthDeg, next.azimuthDeg) *
-    Math.cos(point.altitudeDeg * RADIANS_PER_DEGREE);
-  const y = point.altitudeDeg - next.altitudeDeg;
-  const scale = (x < 0 ? -1 : 1) / Math.hypot(x, y);
-  return { x: -y * scale, y: x * scale };
+/** Returns the unit vector across the path at `direction`, away from the elevated celestial pole. */
+function getPathNormal(direction: Direction, lat: number): Direction {
+  const pole = toDirection({ azimuthDeg: lat < 0 ? 180 : 0, altitudeDeg: Math.abs(lat) });
+  const normal: Direction = [0, 0, 0];
+  vec3.cross(normal, direction, vec3.cross(normal, direction, pole));
+  return vec3.normalize(normal, normal) as Direction;
+}
+
+/** Returns the direction that lies `angleRad` from `direction` toward the perpendicular `normal`. */
+export function offsetDirection(
+  direction: Direction,
+  normal: Direction,
+  angleRad: number,
+): Direction {
+  const result: Direction = [0, 0, 0];
+  return vec3.normalize(
+    result,
+    vec3.scaleAndAdd(result, direction, normal, Math.tan(angleRad)),
+  ) as Direction;
 }
 
 export function createPathScene(day: MoonDay, pass: MoonPass, isUp: boolean) {
@@ -89,7 +97,7 @@ export function createPathScene(day: MoonDay, pass: MoonPass, isUp: boolean) {
       direction: toDirection(point),
       labelNormal: events.some(({ timeMs }) => Math.abs(timeMs - point.timeMs) < EVENT_CLEARANCE_MS)
         ? null
-        : getLowerNormal(point, day),
+        : getPathNormal(toDirection(point), day.site.lat),
     })),
   };
 }

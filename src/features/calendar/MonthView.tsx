@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { spacing } from '../../config/theme';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
+import { useServices } from '../../services/ServicesContext';
 import { findPhaseEvents } from '../astronomy';
 import { useActiveLocation } from '../locations/activeLocation';
 import { MISSING_EVENT_MESSAGES, PHASE_NAMES } from '../moon/moonWording';
@@ -12,6 +13,7 @@ import { formatDate, formatTime } from '../time/timeFormat';
 import { useTodayDate } from '../time/timeStore';
 import { DayCell } from './DayCell';
 import { MonthGrid, type MonthGridProps } from './MonthGrid';
+import { listWeeks, MAX_WEEK_COUNT } from './weeks';
 import { createRiseLookup, getMonthRange, type MonthCell } from './monthCells';
 
 const MISSING_RISE_TEXTS = {
@@ -27,6 +29,9 @@ export function MonthView({ selectedDate, onSelectDate, ...gridProps }: MonthGri
   const { timeFormat } = useSettings();
   const todayDate = useTodayDate();
   const { isNarrow, isShort } = useWindowLayout();
+  const { locale } = useServices();
+  const tallDiscSize =
+    listWeeks(monthIndex, locale.getFirstWeekday()).length === MAX_WEEK_COUNT ? 20 : 30;
   const getRise = useMemo(() => createRiseLookup(monthIndex, location), [monthIndex, location]);
 
   function getRiseTexts(cell: MonthCell) {
@@ -46,7 +51,7 @@ export function MonthView({ selectedDate, onSelectDate, ...gridProps }: MonthGri
         renderCell={(cell) => (
           <DayCell
             cell={cell}
-            discSize={isShort ? 16 : 30}
+            discSize={isShort ? 16 : tallDiscSize}
             isCompact={isShort}
             isSelected={cell.date === selectedDate}
             isToday={cell.date === todayDate}

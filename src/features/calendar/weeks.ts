@@ -1,6 +1,8 @@
 import { createSequence } from '../../math/numbers';
 import { addDays, getFirstDateOfMonth, listDatesOfMonth, parseLocalDate } from '../time/localDate';
 
+export const MAX_WEEK_COUNT = 6;
+
 /** Returns whole weeks of dates that cover the month. `firstWeekday` is 0 for Sunday. */
 export function listWeeks(monthIndex: number, firstWeekday: number, minWeekCount = 0): string[][] {
   const firstDate = getFirstDateOfMonth(monthIndex);

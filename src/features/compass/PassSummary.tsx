@@ -14,8 +14,10 @@ export function PassSummary({
   format: DisplayFormat;
 }) {
   const { isNarrow } = useWindowLayout();
-  // One line has room for a qualifier such as "this morning" only with 24-hour times.
-  const hasQualifiers = !isNarrow && format.timeFormat === 24;
+  const events = listPassEvents(snapshot, format);
+  // Where the events need two lines, the selected pass takes the first.
+  if (isNarrow || format.timeFormat === 12)
+    events.sort((first, second) => Number(first.isOtherPass) - Number(second.isOtherPass));
   const missingEventNote = describeMissingEvents(snapshot);
   return (
     <View style={styles.row}>
@@ -24,24 +26,22 @@ export function PassSummary({
           {missingEventNote}
         </AppText>
       )}
-      {listPassEvents(snapshot, format).map(
-        ({ timeMs, verb, time, qualifier, isOtherPass, isNext }) => (
-          <AppText
-            key={timeMs}
-            variant="caption"
-            color={isOtherPass ? 'textTertiary' : 'textSecondary'}
-          >
-            {verb}{' '}
-            {isOtherPass ? (
-              `${time}${hasQualifiers ? ` ${qualifier}` : ''}`
-            ) : (
-              <AppText variant="bodySmall" weight="bold" color={isNext ? 'accent' : 'textPrimary'}>
-                {time}
-              </AppText>
-            )}
-          </AppText>
-        ),
-      )}
+      {events.map(({ timeMs, verb, time, qualifier, isOtherPass, isNext }) => (
+        <AppText
+          key={timeMs}
+          variant="caption"
+          color={isOtherPass ? 'textTertiary' : 'textSecondary'}
+        >
+          {verb}{' '}
+          {isOtherPass ? (
+            `${time} ${qualifier}`
+          ) : (
+            <AppText variant="bodySmall" weight="bold" color={isNext ? 'accent' : 'textPrimary'}>
+              {time}
+            </AppText>
+          )}
+        </AppText>
+      ))}
     </View>
   );
 }

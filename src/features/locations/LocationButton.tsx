@@ -46,16 +46,16 @@ export function LocationButton({ onPress }: Props) {
 /** The active location over a map or the camera. */
 export function LocationPill({
   hasIcon = true,
-  hasOffset = true,
+
   onPress,
-}: Props & { hasIcon?: boolean; hasOffset?: boolean }) {
+}: Props & { hasIcon?: boolean }) {
   const { name, utcOffset } = useLocationLabel();
   return (
     <PillButton
       icon={hasIcon ? MapPin : undefined}
       tone="floating"
       label={name}
-      suffix={hasOffset ? utcOffset : undefined}
+      suffix={utcOffset}
       aria-label={`Change location, ${name}, ${utcOffset}`}
       onPress={onPress}
     />

@@ -46,11 +46,9 @@ export function ZoneField({ form: { zoneCandidates, timeZone, setChosenZone } }:
 }
 
 export function SaveActions({ form }: Props) {
-  const isZoneMissing = form.hasSubmitted && form.zoneCandidates.length > 1 && !form.timeZone;
-  const warning = isZoneMissing ? 'Choose a time zone first.' : form.warning;
   return (
     <>
-      {warning && <Banner message={warning} />}
+      {form.warning && <Banner message={form.warning} />}
       <Button label={form.saveLabel} onPress={form.saveLocation} />
     </>
   );

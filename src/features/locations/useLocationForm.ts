@@ -41,6 +41,7 @@ export function useLocationForm({ spot, initialName = '', initialZone, onDone }:
   const name = parseLocationName(nameText);
   const timeZone =
     zoneCandidates.find((zone) => zoneCandidates.length === 1 || zone === chosenZone) ?? null;
+  const isZoneMissing = hasSubmitted && spot !== null && timeZone === null;
   const isFull = locations.length >= MAX_SAVED_LOCATION_COUNT;
   const isDuplicateWarned = duplicate !== undefined && duplicate.id === warnedDuplicateId;
 
@@ -54,7 +55,9 @@ export function useLocationForm({ spot, initialName = '', initialZone, onDone }:
   }
 
   let warning: string | null = null;
-  if (isFull) {
+  if (isZoneMissing) {
+    warning = 'Choose a time zone first.';
+  } else if (isFull) {
     warning = `You have ${MAX_SAVED_LOCATION_COUNT} saved locations, which is the limit. Delete one to save another.`;
   } else if (isDuplicateWarned) {
     warning = `“${duplicate.name}” is already saved within 50 m of here.`;
@@ -68,6 +71,7 @@ export function useLocationForm({ spot, initialName = '', initialZone, onDone }:
     timeZone,
     setChosenZone,
     hasSubmitted,
+    isZoneMissing,
     warning,
     saveLabel: isDuplicateWarned ? 'Save anyway' : 'Save location',
     saveLocation() {

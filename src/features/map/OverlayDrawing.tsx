@@ -95,5 +95,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: MAP_LABEL_PADDING.horizontal,
     paddingVertical: MAP_LABEL_PADDING.vertical,
     borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.lineCasing,
   },
 });

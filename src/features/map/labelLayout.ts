@@ -19,10 +19,12 @@ export const MAP_MOON_SIZE = 32;
 
 /** Mean advance of a label's characters, as a fraction of the font size. */
 const CHARACTER_WIDTH_EM = 0.57;
-const LABEL_MARGIN = 2;
+const LABEL_MARGIN = 3;
 const CANDIDATE_SPACING = 8;
 const PREFERRED_LABEL_DISTANCE = 150;
 const MOON_DISTANCES = [205, 245, 105, 70];
+/** Covering the location or a rise or set label counts as this many covered hour labels. */
+const ESSENTIAL_COVER_COST = 10;
 const ORIGIN_CLEARANCE = { width: 40, height: 40 };
 const MOON_BOX = { width: MAP_MOON_SIZE, height: MAP_MOON_SIZE };
 
@@ -132,8 +134,9 @@ export function layOutSelection(
         label.rect,
         createCenteredRect(moonPoint, MOON_BOX),
       ]);
-      const cost =
-        coveredLabels.length + (doRectsOverlap(label.rect, originRect) ? dayLabels.length : 0);
+      const eventCount = coveredLabels.filter((covered) => covered.ray.kind === 'event').length;
+      const essentialCount = eventCount + Number(doRectsOverlap(label.rect, originRect));
+      const cost = coveredLabels.length + essentialCount * ESSENTIAL_COVER_COST;
       return { moonPoint, label, coveredLabels, cost };
     });
   return layouts.sort((first, second) => first.cost - second.cost)[0] ?? null;

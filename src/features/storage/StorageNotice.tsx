@@ -26,7 +26,7 @@ export function StorageNotice({ document, subject }: Props) {
   if (!problem) return null;
   return (
     <View style={[styles.notice, { top: insets.top + spacing.xs }]}>
-      <Banner message={describeProblem(problem, subject)}>
+      <Banner icon={null} message={describeProblem(problem, subject)}>
         {(problem === 'readFailed' || problem === 'writeFailed') && (
           <IconButton
             icon={RefreshCw}

@@ -4,9 +4,8 @@ import { TOUCH_TARGET_SIZE } from '../../config/theme';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { DayCell } from '../calendar/DayCell';
 import { MonthGrid, type MonthGridProps } from '../calendar/MonthGrid';
+import { MAX_WEEK_COUNT } from '../calendar/weeks';
 import { useTodayDate } from '../time/timeStore';
-
-const MAX_WEEK_COUNT = 6;
 
 export const DatePickerGrid = memo(function DatePickerGrid({
   selectedDate,

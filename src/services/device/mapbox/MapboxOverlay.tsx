@@ -158,4 +158,6 @@ export function MapboxOverlay({ overlay }: { overlay: MapOverlay }) {
   );
 }
 
-const styles = StyleSheet.create({ pill: { height: 20, borderRadius: 10 } });
+const styles = StyleSheet.create({
+  pill: { height: 20, borderRadius: 10, borderWidth: 1, borderColor: colors.lineCasing },
+});
