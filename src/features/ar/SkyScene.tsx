@@ -1,7 +1,6 @@
 import { Fragment, memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
-
 import { colors, radii } from '../../config/theme';
 import { HorizonEventMarker } from '../moon/HorizonEventMarker';
 import { getCompassPoint } from '../settings/angleFormat';

@@ -1,7 +1,6 @@
 import { vec3 } from 'gl-matrix';
 import { HOUR_MS, MINUTE_MS } from '../../math/durations';
 import { createSequence, getConsecutivePairs } from '../../math/numbers';
-
 import {
   findPreviousMoonEvent,
   getHorizonEvents,

@@ -13,8 +13,8 @@ import { formatDate, formatTime } from '../time/timeFormat';
 import { useTodayDate } from '../time/timeStore';
 import { DayCell } from './DayCell';
 import { MonthGrid, type MonthGridProps } from './MonthGrid';
-import { listWeeks, MAX_WEEK_COUNT } from './weeks';
 import { createRiseLookup, getMonthRange, type MonthCell } from './monthCells';
+import { listWeeks, MAX_WEEK_COUNT } from './weeks';
 
 const MISSING_RISE_TEXTS = {
   noRise: { riseText: 'no rise', spokenRiseText: MISSING_EVENT_MESSAGES.rise },

@@ -23,9 +23,10 @@ const LABEL_MARGIN = 3;
 const CANDIDATE_SPACING = 8;
 const PREFERRED_LABEL_DISTANCE = 150;
 const MOON_DISTANCES = [205, 245, 105, 70];
-/** Covering the location or a rise or set label counts as this many covered hour labels. */
+/** Covering the location, the moon or a rise or set label counts as this many covered hour labels. */
 const ESSENTIAL_COVER_COST = 10;
-const ORIGIN_CLEARANCE = { width: 40, height: 40 };
+const DETACHED_LABEL_COST = 1.5;
+const ORIGIN_CLEARANCE = { width: 40, height: 36 };
 const MOON_BOX = { width: MAP_MOON_SIZE, height: MAP_MOON_SIZE };
 
 function getLabelSize({ kind, text, detail }: Ray): Size {
@@ -104,7 +105,7 @@ export function findCoveredLabels(labels: PlacedLabel[], rects: Rect[]): PlacedL
 }
 
 /**
- * Puts the moon on the selected ray and its label above or below it, where they cover the fewest
+ * Puts the moon on the selected ray and its label near it, where they cover the fewest
  * `dayLabels`. Returns null when the ray is outside `area`.
  */
 export function layOutSelection(
@@ -120,23 +121,36 @@ export function layOutSelection(
   const originRect = createCenteredRect(origin, ORIGIN_CLEARANCE);
   const candidates = listCandidates(ray, projection, insetRect(area, MOON_BOX));
 
-  const layouts = MOON_DISTANCES.flatMap((distance) =>
+  const moonPoints = MOON_DISTANCES.flatMap((distance) =>
     sortByDistance(candidates, distance).slice(0, 1),
-  )
-    .flatMap((moonPoint) =>
-      [verticalOffset, -verticalOffset].map((offset) => ({ moonPoint, y: moonPoint.y + offset })),
+  );
+  // On a small screen the only free space may be beside the location, opposite the rays.
+  const placements = [
+    ...moonPoints.map((moonPoint) => ({ moonPoint, anchor: moonPoint, baseCost: 0 })),
+    ...moonPoints.map((moonPoint) => ({
+      moonPoint,
+      anchor: origin,
+      baseCost: DETACHED_LABEL_COST,
+    })),
+  ];
+
+  const layouts = placements
+    .flatMap((placement) =>
+      [verticalOffset, -verticalOffset].map((offset) => ({
+        ...placement,
+        y: placement.anchor.y + offset,
+      })),
     )
     .filter(({ y }) => y >= bounds.top && y <= bounds.bottom)
-    .map(({ moonPoint, y }) => {
-      const point = { x: clampNumber(moonPoint.x, bounds.left, bounds.right), y };
+    .map(({ moonPoint, anchor, baseCost, y }) => {
+      const point = { x: clampNumber(anchor.x, bounds.left, bounds.right), y };
       const label = { ray, point, rect: createCenteredRect(point, size) };
-      const coveredLabels = findCoveredLabels(dayLabels, [
-        label.rect,
-        createCenteredRect(moonPoint, MOON_BOX),
-      ]);
-      const eventCount = coveredLabels.filter((covered) => covered.ray.kind === 'event').length;
-      const essentialCount = eventCount + Number(doRectsOverlap(label.rect, originRect));
-      const cost = coveredLabels.length + essentialCount * ESSENTIAL_COVER_COST;
+      const moonRect = createCenteredRect(moonPoint, MOON_BOX);
+      const coveredLabels = findCoveredLabels(dayLabels, [label.rect, moonRect]);
+      const essentialCount =
+        coveredLabels.filter((covered) => covered.ray.kind === 'event').length +
+        [originRect, moonRect].filter((rect) => doRectsOverlap(label.rect, rect)).length;
+      const cost = baseCost + coveredLabels.length + essentialCount * ESSENTIAL_COVER_COST;
       return { moonPoint, label, coveredLabels, cost };
     });
   return layouts.sort((first, second) => first.cost - second.cost)[0] ?? null;
