@@ -1,10 +1,34 @@
 /** Captures scenarios at two phone sizes. Usage: npm run screenshots [-- NAME_PATTERN] */
 import { availableParallelism } from 'node:os';
+import type { Page } from 'playwright-core';
 import { scenarios } from '../dev/scenarios';
+import { TOUCH_TARGET_SIZE } from '../src/config/theme';
 import { LARGE_PHONE, SMALL_PHONE, startPreview } from './browser';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const SETTLE_DELAY_MS = 600;
+
+/** Lists the controls that have no label, or are smaller than the touch target. */
+function findInaccessibleControls(page: Page): Promise<string[]> {
+  const controls = page.locator(
+    'button, input, [role=radio], [role=tab], [role=switch], [role=slider]',
+  );
+  return controls
+    .filter({ visible: true })
+    .evaluateAll(
+      (elements: HTMLElement[], minSize) =>
+        elements
+          .filter(
+            ({ ariaLabel, offsetWidth, offsetHeight }) =>
+              !ariaLabel || Math.min(offsetWidth, offsetHeight) < minSize,
+          )
+          .map(
+            ({ ariaLabel, offsetWidth, offsetHeight }) =>
+              `Inaccessible control "${ariaLabel}", ${offsetWidth} x ${offsetHeight}`,
+          ),
+      TOUCH_TARGET_SIZE,
+    );
+}
 
 async function captureScenarios(namePattern: RegExp) {
   const jobs = Object.entries(scenarios)
@@ -36,6 +60,7 @@ async function captureScenarios(namePattern: RegExp) {
       }
       await page.waitForTimeout(SETTLE_DELAY_MS);
       await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${phone.width}/${name}.png` });
+      errors.push(...(await findInaccessibleControls(page)));
       await page.close();
       errors.forEach((error) => console.error(`${name} at ${phone.width} pt: ${error}`));
       if (errors.length > 0) failedCount++;

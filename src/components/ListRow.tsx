@@ -41,7 +41,7 @@ export function ListRow({
           <Icon size={18} color={colors[iconColor]} />
         </View>
         <View style={styles.texts}>
-          <AppText weight="bold" color={titleColor} numberOfLines={2}>
+          <AppText weight="bold" color={titleColor} numberOfLines={3}>
             {title}
           </AppText>
           {subtitle && (

@@ -194,3 +194,14 @@ test('a hidden compass does not render when the time changes', async () => {
   await pressControl('Next day');
   expect(describeDial).not.toHaveBeenCalled();
 });
+
+test('a hidden compass takes a new location only once it is shown again', async () => {
+  await launchCompass({ otherSites: [SYDNEY] });
+  await pressControl('Today');
+  const describeDial = jest.spyOn(compassWording, 'describeDial');
+  await pressControl('Change location', 'Sydney');
+  expect(describeDial).not.toHaveBeenCalled();
+
+  await pressControl('Compass');
+  expect(screen.getByLabelText('Change location, Sydney, UTC+11')).toBeOnTheScreen();
+});

@@ -40,7 +40,7 @@ export function CompassScreen() {
 
   const windowLayout = useWindowLayout();
   const [viewport, handleLayout] = useMeasuredSize(windowLayout);
-  const { dialSize, hasLegend } = fitDial(
+  const { dialSize, hasLegend, topMargin } = fitDial(
     { width: viewport.width - 2 * spacing.lg, height: viewport.height },
     windowLayout.textScale,
   );
@@ -73,7 +73,7 @@ export function CompassScreen() {
             />
           )}
         </View>
-        <View style={styles.instrument}>
+        <View style={[styles.instrument, { marginTop: topMargin }]}>
           <HeadingGuidance
             headingStore={headingStore}
             isLive={isLive}

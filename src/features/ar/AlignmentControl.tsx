@@ -17,7 +17,7 @@ export function AlignmentControl({ poseStore }: { poseStore: PoseStore }) {
   return (
     <View style={styles.row}>
       {offsetDeg === 0 ? (
-        <FloatingNote icon={MoveHorizontal} text="Drag sideways to line up with the sky" />
+        <FloatingNote icon={MoveHorizontal} text="Drag sideways to line it up" />
       ) : (
         <PillButton
           icon={RotateCcw}

@@ -36,7 +36,7 @@ export function ArView({ onCameraError, onPressLocation, onPressInterference }: 
   const isRemote = useIsRemoteLocation();
   const snapshot = useMoonSnapshot();
   const format = useDisplayFormat();
-  const { isNarrow } = useWindowLayout();
+  const { isNarrow, textScale } = useWindowLayout();
   const { size, freeArea, screenProps, topProps, bottomProps } = useFloatingLayout();
   const { axes, poseStore, hasPose, hasInterference } = useCameraAxes();
   const { azimuthDeg, altitudeDeg } = snapshot.position;
@@ -57,7 +57,7 @@ export function ArView({ onCameraError, onPressLocation, onPressInterference }: 
       )}
       <StatusBarScrim />
       <View {...topProps}>
-        <View style={styles.pills}>
+        <View style={[styles.pills, textScale > 1 && styles.wrappingPills]}>
           <LocationPill hasIcon={!isNarrow} onPress={onPressLocation} />
           <View>
             <Pill
@@ -101,6 +101,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
+  wrappingPills: { flexWrap: 'wrap' },
   remoteNote: { alignItems: 'flex-start', pointerEvents: 'none' },
   waitingCard: { alignSelf: 'center', gap: spacing.xs, margin: spacing.lg, padding: spacing.xl },
 });

@@ -78,10 +78,10 @@ export function MonthGrid({
         <Animated.View style={[styles.grid, dragStyle]}>
           {weeks.map((dates, weekIndex) => (
             <View key={weekIndex} style={[styles.week, weekStyle]}>
-              {dates.map((date, dayIndex) => {
+              {dates.map((date) => {
                 const cell = cellsByDate.get(date);
                 return (
-                  <View key={dayIndex} style={styles.column}>
+                  <View key={date} style={styles.column}>
                     {cell && renderCell(cell)}
                   </View>
                 );

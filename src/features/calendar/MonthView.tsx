@@ -80,7 +80,7 @@ export function MonthView({ selectedDate, onSelectDate, ...gridProps }: MonthGri
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingBottom: spacing.sm },
   wideContent: { paddingHorizontal: spacing.sm },
-  week: { flexGrow: 1, paddingVertical: 1 },
+  week: { flexGrow: 1, maxHeight: 116, paddingVertical: 1 },
   mainPhases: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -8,8 +8,11 @@ const LEGEND_HEIGHT = 22;
 /** As space shrinks the legend goes first, then the dial shrinks, and then the content scrolls. */
 export function fitDial({ width, height }: Size, textScale: number) {
   const availableHeight = height - TEXT_ROWS_HEIGHT * textScale;
+  const spareHeight = availableHeight - LEGEND_HEIGHT * textScale - width;
   return {
     dialSize: Math.floor(Math.max(MIN_DIAL_SIZE, Math.min(width, availableHeight))),
-    hasLegend: availableHeight - LEGEND_HEIGHT * textScale >= width,
+    hasLegend: spareHeight >= 0,
+    /** On a tall screen, half of the spare height goes above the dial. */
+    topMargin: Math.max(0, Math.floor(spareHeight / 2)),
   };
 }

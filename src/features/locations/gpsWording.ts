@@ -13,7 +13,7 @@ const STATUS_TEXTS: Record<GpsStatus, string> = {
 };
 
 export function describeGps(status: GpsStatus, fix: GpsFix | null): string {
-  const position = fix && `${formatCoordinates(fix)} · ±${Math.round(fix.accuracyM)} m`;
+  const position = fix && `${formatCoordinates(fix)} · ±${Math.round(fix.accuracyM)}\u00a0m`;
   return [position, STATUS_TEXTS[status]].filter(Boolean).join('\n');
 }
 

@@ -32,6 +32,7 @@ export function persistDocument<State>(
   } = definition;
   const statusStore = createStore<{ problem: StorageProblem | null }>(() => ({ problem: null }));
   const setProblem = (problem: StorageProblem | null) => statusStore.setState({ problem });
+  let isLoading = false;
   let isLoaded = false;
   let hasUnsavedChanges = false;
   let writeTimer: ReturnType<typeof setTimeout> | undefined;
@@ -59,8 +60,6 @@ export function persistDocument<State>(
     hasUnsavedChanges = true;
     return reader.isNewerVersion() ? 'newerVersion' : 'damaged';
   }
-
-  let isLoading = false;
 
   async function loadDocument() {
     isLoading = true;

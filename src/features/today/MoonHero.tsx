@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, FittedText } from '../../components/AppText';
 import { Pill } from '../../components/Pill';
 import { spacing } from '../../config/theme';
@@ -12,13 +13,14 @@ import { formatBearing, formatHeight } from '../settings/angleFormat';
 import type { DisplayFormat } from '../settings/displayFormat';
 
 /** Approximate height of everything else that shares the first screenful with the disc. */
-const SURROUNDING_HEIGHT = 652;
+const SURROUNDING_HEIGHT = 571;
 const MIN_DISC_SIZE = 132;
 const MAX_DISC_SIZE = 260;
 
 export function MoonHero({ snapshot, format }: { snapshot: MoonSnapshot; format: DisplayFormat }) {
   const { timeMs, day, position } = snapshot;
   const { height, isNarrow } = useWindowLayout();
+  const insets = useSafeAreaInsets();
   const status = describeMoonStatus(snapshot, format);
   const figures = [
     `${formatIllumination(position.illumination)} lit`,
@@ -36,7 +38,11 @@ export function MoonHero({ snapshot, format }: { snapshot: MoonSnapshot; format:
   return (
     <View style={styles.hero}>
       <GlowingMoon
-        size={clampNumber(height - SURROUNDING_HEIGHT, MIN_DISC_SIZE, MAX_DISC_SIZE)}
+        size={clampNumber(
+          height - insets.top - insets.bottom - SURROUNDING_HEIGHT,
+          MIN_DISC_SIZE,
+          MAX_DISC_SIZE,
+        )}
         appearance={getMoonAppearance(timeMs, day.site)}
       />
       <FittedText role="heading" variant="titleLarge" style={styles.title}>
