@@ -19,14 +19,20 @@ const ZONE_CACHE_SIZE = 512;
 /** Caches offsets, because each IANAZone lookup is a native Intl call on Hermes. */
 class CachedZone extends IANAZone {
   private readonly getBoundaryOffset = memoizeByKey(
-    (intervalIndex: number) => super.offset(intervalIndex * OFFSET_INTERVAL_MS),
+    (intervalIndex: number) => this.getUncachedOffset(intervalIndex * OFFSET_INTERVAL_MS),
     OFFSET_CACHE_SIZE,
   );
 
   override offset(timeMs: number): number {
     const intervalIndex = Math.floor(timeMs / OFFSET_INTERVAL_MS);
     const offset = this.getBoundaryOffset(intervalIndex);
-    return offset === this.getBoundaryOffset(intervalIndex + 1) ? offset : super.offset(timeMs);
+    return offset === this.getBoundaryOffset(intervalIndex + 1)
+      ? offset
+      : this.getUncachedOffset(timeMs);
+  }
+
+  private getUncachedOffset(timeMs: number): number {
+    return super.offset(timeMs);
   }
 }
 
