@@ -27,7 +27,7 @@ const MAGNITUDE_PATTERN = new RegExp(
 const AFFIX_PATTERN = /^([NSEW]?) ?([+-]?) ?(.*?) ?([NSEW]?)$/;
 
 /** Punctuation, a space, or the position between a hemisphere letter and a number. */
-const PAIR_SEPARATOR_PATTERN = / ?[,;/] ?| |(?<=[NSEW])(?=\d)|(?=[NSEW]\d)/g;
+const PAIR_SEPARATOR_PATTERN = / ?[,;/] ?| |(?<=[NSEW])(?=\d)|(?<=[\d°'"])(?=[NSEW]\d)/g;
 
 /** Maps typographic variants to the ASCII forms that the patterns use. */
 function normalizeText(text: string): string {
