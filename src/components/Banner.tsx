@@ -1,15 +1,16 @@
 import type { LucideIcon } from 'lucide-react-native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { type PropsWithChildren, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../config/theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { AppText } from './AppText';
 
 type Props = PropsWithChildren<{ message: string; icon?: LucideIcon | null }>;
 
 /** A warning that screen readers announce when it appears. `children` follow the message. */
 export function Banner({ message, icon: Icon = TriangleAlert, children }: Props) {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useAnnouncement(message);
   return (
     <View style={styles.banner}>
       {Icon && <Icon size={20} color={colors.warning} style={styles.icon} />}

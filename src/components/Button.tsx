@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, radii, spacing } from '../config/theme';
 import { AppText } from './AppText';
 import { PressableScale } from './PressableScale';
@@ -16,16 +16,15 @@ type Props = {
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
   icon?: LucideIcon;
-  style?: StyleProp<ViewStyle>;
 };
 
-export function Button({ label, onPress, variant = 'primary', icon: Icon, style }: Props) {
+export function Button({ label, onPress, variant = 'primary', icon: Icon }: Props) {
   const { background, foreground } = VARIANTS[variant];
   return (
     <PressableScale
       aria-label={label}
       onPress={onPress}
-      style={[styles.button, { backgroundColor: colors[background] }, style]}
+      style={[styles.button, { backgroundColor: colors[background] }]}
     >
       {Icon && <Icon size={18} color={colors[foreground]} strokeWidth={2.25} />}
       <AppText weight="bold" color={foreground} isCentered style={styles.label}>

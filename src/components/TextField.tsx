@@ -1,6 +1,7 @@
-import { type Ref, useEffect, useState } from 'react';
-import { AccessibilityInfo, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { type Ref, useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { colors, MAX_FONT_SCALE, radii, spacing, typography } from '../config/theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { AppText } from './AppText';
 
 type InputProps = TextInputProps & { ref?: Ref<TextInput> };
@@ -24,9 +25,7 @@ type Props = InputProps & { label: string; error?: string; hint?: string };
 
 export function TextField({ label, error, hint, onBlur, ...inputProps }: Props) {
   const [isFocused, setIsFocused] = useState(false);
-  useEffect(() => {
-    if (error) AccessibilityInfo.announceForAccessibility(`${label}: ${error}`);
-  }, [error, label]);
+  useAnnouncement(error && `${label}: ${error}`);
   const message = error ?? hint;
   return (
     <View style={styles.field}>

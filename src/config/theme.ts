@@ -74,7 +74,7 @@ export const NATURAL_LINE_HEIGHT_EM = 1.21;
 /** Upper bound on the system text size multiplier. */
 export const MAX_FONT_SCALE = 1.3;
 
-export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const radii = { button: 12, card: 16, sheet: 24, pill: 999 } as const;
 
 export const TOUCH_TARGET_SIZE = 44;

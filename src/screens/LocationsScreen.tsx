@@ -92,6 +92,7 @@ export function LocationsScreen() {
           <View style={styles.header}>
             <SearchResults search={search} onSelect={selectResult} />
             <CurrentLocationsCard
+              activeId={activeId}
               onActivate={activateLocation}
               onReturn={returnHome}
               onSave={setNewSpot}

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { colors, radii } from '../../config/theme';
 import { HorizonEventMarker } from '../moon/HorizonEventMarker';
-import { getCompassPoint } from '../settings/angleFormat';
+import { EVENT_TITLES } from '../moon/moonWording';
+import { getCompassPoint, getNorthSuffix } from '../settings/angleFormat';
 import type { DisplayFormat } from '../settings/displayFormat';
 import { SkyAnchor, type SkyView } from './SkyAnchor';
 import { SkyLabel } from './SkyLabel';
@@ -17,7 +18,7 @@ type Props = SkyView & { scene: PathScene; format: DisplayFormat };
 
 /** The horizon and the moon's path. It renders once per path, and moves on the UI thread. */
 export const SkyScene = memo(function SkyScene({ scene, format, ...view }: Props) {
-  const { northOffsetDeg, northRef, angleUnit } = format.bearing;
+  const { northOffsetDeg, angleUnit } = format.bearing;
   const horizon = useMemo(() => createHorizonScene(northOffsetDeg), [northOffsetDeg]);
   const hourLabelOffsetRad = HOUR_LABEL_DISTANCE[format.timeFormat] / view.viewport.focalLength;
 
@@ -62,7 +63,7 @@ export const SkyScene = memo(function SkyScene({ scene, format, ...view }: Props
               color={bearingDeg === 0 ? 'north' : 'textPrimary'}
             >
               {(isCompassPoint ? getCompassPoint(bearingDeg) : `${bearingDeg}°`) +
-                (northRef === 'magnetic' ? ' mag' : '')}
+                getNorthSuffix(format.bearing)}
             </SkyLabel>
           </SkyAnchor>
         );
@@ -89,7 +90,7 @@ export const SkyScene = memo(function SkyScene({ scene, format, ...view }: Props
           <HorizonEventMarker event={event} />
           <View style={styles.eventLabel}>
             <SkyLabel isInverted>
-              {event.type === 'rise' ? 'Rise' : 'Set'} {format.formatTimeWithDay(event.timeMs)}
+              {EVENT_TITLES[event.type]} {format.formatTimeWithDay(event.timeMs)}
             </SkyLabel>
           </View>
         </SkyAnchor>

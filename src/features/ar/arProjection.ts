@@ -1,4 +1,5 @@
 import { RADIANS_PER_DEGREE } from '../../math/angles';
+import { clampNumber } from '../../math/numbers';
 import type { Point, Rect, Size } from '../../math/plane';
 import type { CameraAxes, Direction } from '../orientation/attitude';
 
@@ -79,10 +80,7 @@ export function projectPolylines(
 }
 
 export function getAngleFromAxisDeg(direction: Direction, axes: CameraAxes): number {
-  return (
-    Math.acos(Math.max(-1, Math.min(1, getDotProduct(direction, axes.forward)))) /
-    RADIANS_PER_DEGREE
-  );
+  return Math.acos(clampNumber(getDotProduct(direction, axes.forward), -1, 1)) / RADIANS_PER_DEGREE;
 }
 
 /** Returns the on-screen direction of the zenith as seen from `direction`, clockwise from up. */

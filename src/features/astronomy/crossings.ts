@@ -1,5 +1,6 @@
 import { HOUR_MS, SECOND_MS } from '../../math/durations';
 import { clampNumber } from '../../math/numbers';
+import { isInRange } from './timeRange';
 import type { TimeRange } from './types';
 
 type Signal = (timeMs: number) => number;
@@ -72,7 +73,7 @@ export function findCrossings(signal: Signal, range: TimeRange): Crossing[] {
   for (const after of sampleSignal(signal, range)) {
     if (before && before.value > 0 !== after.value > 0) {
       const timeMs = refineCrossing(signal, before, after);
-      if (timeMs >= range.startMs && timeMs < range.endMs) {
+      if (isInRange(timeMs, range)) {
         crossings.push({ timeMs, isRising: after.value > 0 });
       }
     }
@@ -98,7 +99,7 @@ export function findTransitTimes(getEastComponent: Signal, range: TimeRange): nu
     }
     before = after;
   }
-  return transitTimes.filter((timeMs) => timeMs >= range.startMs && timeMs < range.endMs);
+  return transitTimes.filter((timeMs) => isInRange(timeMs, range));
 }
 
 /** Returns the parts of `range` in which `signal` is positive. */

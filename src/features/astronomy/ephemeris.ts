@@ -5,7 +5,7 @@ import { type GeocentricCoordinates, getGeocentricMoon, getGeocentricSun } from 
 import type { Vector } from './types';
 
 /** Returns a body's geocentric equatorial position in km: x to the equinox, z to the north pole. */
-type Ephemeris = (timeMs: number) => Vector;
+export type Ephemeris = (timeMs: number) => Vector;
 
 // Nodes lie on a fixed grid, so a result never depends on the range or screen that requests it.
 const NODE_INTERVAL_MS = 12 * HOUR_MS;

@@ -26,6 +26,7 @@ export {
   selectNightBounds,
 } from './night';
 export { countPhaseEvents, findNextPhaseEvent, findPhaseEvents, getPhase } from './phases';
+export { isInRange } from './timeRange';
 export { type DaylightStage, findRangesDarkerThan } from './twilight';
 export type {
   MainPhase,

@@ -4,7 +4,7 @@ import { getMoonVector } from './ephemeris';
 import { getHorizonClearance } from './horizon';
 import {
   applyRefraction,
-  createLocalTransform,
+  createLocalEphemeris,
   getAzimuthDeg,
   getGeometricAltitudeDeg,
 } from './topocentric';
@@ -16,8 +16,7 @@ export type MoonPass = { rise: MoonEvent; set: MoonEvent };
 
 export function findMoonEvents(range: TimeRange, observer: Observer): MoonEvent[] {
   assertRange(range);
-  const toLocal = createLocalTransform(observer);
-  const locateMoon = (timeMs: number) => toLocal(getMoonVector(timeMs), timeMs);
+  const locateMoon = createLocalEphemeris(getMoonVector, observer);
   const createEvent = (type: MoonEvent['type'], timeMs: number): MoonEvent => {
     const moon = locateMoon(timeMs);
     const altitudeDeg = applyRefraction(getGeometricAltitudeDeg(moon));

@@ -5,7 +5,7 @@ import { findPositiveRanges } from './crossings';
 import { getMoonVector } from './ephemeris';
 import { getHorizonClearance } from './horizon';
 import { createMoonLocator } from './moonPosition';
-import { createLocalTransform } from './topocentric';
+import { createLocalEphemeris } from './topocentric';
 import { findRangesDarkerThan, findSolarNoons } from './twilight';
 import type { MoonPosition, Observer, TimeRange } from './types';
 
@@ -91,9 +91,8 @@ export function selectNightBounds(nights: NightBounds[], timeMs: number): NightB
 
 export function evaluateNight({ isSunUp, ...bounds }: NightBounds, observer: Observer): Night {
   const { range } = bounds;
-  const toLocal = createLocalTransform(observer);
-  const getClearance = (timeMs: number) =>
-    getHorizonClearance(toLocal(getMoonVector(timeMs), timeMs));
+  const locateMoon = createLocalEphemeris(getMoonVector, observer);
+  const getClearance = (timeMs: number) => getHorizonClearance(locateMoon(timeMs));
   const moonUpRanges = findPositiveRanges(getClearance, range);
   const moonDownRanges = findPositiveRanges((timeMs) => -getClearance(timeMs), range);
   const duskToDawn = findRangesDarkerThan('civil', range, observer);

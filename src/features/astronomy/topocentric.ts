@@ -1,6 +1,6 @@
 import { RADIANS_PER_DEGREE } from '../../math/angles';
 import { ECCENTRICITY_SQUARED, EQUATORIAL_RADIUS_KM } from '../../math/wgs84';
-import { getSiderealAngleRad } from './ephemeris';
+import { type Ephemeris, getSiderealAngleRad } from './ephemeris';
 import type { Observer, Vector } from './types';
 import { assertObserver } from './validation';
 
@@ -39,6 +39,12 @@ export function createLocalTransform(observer: Observer): LocalTransform {
       distanceKm: sqrt(meridian * meridian + east * east + polar * polar),
     };
   };
+}
+
+/** Returns the position of the body of `ephemeris` in the observer's local frame, by time. */
+export function createLocalEphemeris(ephemeris: Ephemeris, observer: Observer) {
+  const toLocal = createLocalTransform(observer);
+  return (timeMs: number) => toLocal(ephemeris(timeMs), timeMs);
 }
 
 export function getAzimuthDeg({ east, north }: LocalVector): number {

@@ -1,6 +1,6 @@
 import { findPositiveRanges, findTransitTimes } from './crossings';
 import { getSunVector } from './ephemeris';
-import { createLocalTransform, getGeometricAltitudeDeg } from './topocentric';
+import { createLocalEphemeris, getGeometricAltitudeDeg } from './topocentric';
 import type { Observer, TimeRange } from './types';
 import { assertRange } from './validation';
 
@@ -9,11 +9,6 @@ export const SUN_ALTITUDE_DEG = { day: -0.833, civil: -6, nautical: -12, astrono
 
 export type DaylightStage = keyof typeof SUN_ALTITUDE_DEG;
 
-function createSunLocator(observer: Observer) {
-  const toLocal = createLocalTransform(observer);
-  return (timeMs: number) => toLocal(getSunVector(timeMs), timeMs);
-}
-
 /** Returns the parts of `range` that are darker than `stage`. */
 export function findRangesDarkerThan(
   stage: DaylightStage,
@@ -21,7 +16,7 @@ export function findRangesDarkerThan(
   observer: Observer,
 ): TimeRange[] {
   assertRange(range);
-  const locateSun = createSunLocator(observer);
+  const locateSun = createLocalEphemeris(getSunVector, observer);
   return findPositiveRanges(
     (timeMs) => SUN_ALTITUDE_DEG[stage] - getGeometricAltitudeDeg(locateSun(timeMs)),
     range,
@@ -30,6 +25,6 @@ export function findRangesDarkerThan(
 
 export function findSolarNoons(range: TimeRange, observer: Observer): number[] {
   assertRange(range);
-  const locateSun = createSunLocator(observer);
+  const locateSun = createLocalEphemeris(getSunVector, observer);
   return findTransitTimes((timeMs) => locateSun(timeMs).east, range);
 }

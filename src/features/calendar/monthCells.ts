@@ -3,6 +3,7 @@ import {
   findPhaseEvents,
   getMoonPosition,
   getUprightAppearance,
+  isInRange,
   type MainPhase,
   type MoonAppearance,
   type Observer,
@@ -35,7 +36,7 @@ export function getMonthRange(monthIndex: number, timeZone: string): TimeRange {
 }
 
 function selectInRange<Event extends { timeMs: number }>(events: Event[], range: TimeRange) {
-  return events.filter(({ timeMs }) => timeMs >= range.startMs && timeMs < range.endMs);
+  return events.filter(({ timeMs }) => isInRange(timeMs, range));
 }
 
 /** Returns one cell per date of the month that exists in the location's zone. */

@@ -24,13 +24,7 @@ export function AltitudeArc({ position, size }: { position: MoonPosition; size: 
       <Path d={`M${center.x} ${center.y}h${radius}`} stroke={colors.outlineStrong} />
       <Path d={getArc(90)} stroke={colors.outline} strokeWidth={3.5} strokeLinecap="round" />
       <Path d={`${getArc(sweepDeg)}L${center.x} ${center.y}Z`} fill={color} fillOpacity={0.16} />
-      <Path
-        testID="altitude-arc"
-        d={getArc(sweepDeg)}
-        stroke={color}
-        strokeWidth={3.5}
-        strokeLinecap="round"
-      />
+      <Path d={getArc(sweepDeg)} stroke={color} strokeWidth={3.5} strokeLinecap="round" />
       <Circle cx={tip.x} cy={tip.y} r={4.5} fill={colors.textPrimary} />
     </Svg>
   );

@@ -2,7 +2,7 @@ import { getAngleDifference } from '../../math/angles';
 import { getHorizonEvents, isInMoonPass, type MoonEvent, type MoonPosition } from '../astronomy';
 import type { MoonSnapshot } from '../moon/moonDay';
 import { getDayFlag, getEventVerb, MISSING_EVENT_MESSAGES } from '../moon/moonWording';
-import { formatBearing, formatDegrees, formatHeight } from '../settings/angleFormat';
+import { formatBearing, formatDegrees, formatSkyPoint } from '../settings/angleFormat';
 import type { DisplayFormat } from '../settings/displayFormat';
 import { toDisplayTime } from '../time/localDay';
 
@@ -14,7 +14,7 @@ export function describeDial(
 ): string {
   const describeEvent = (event: MoonEvent) =>
     `${getEventVerb(event, timeMs).toLowerCase()} at ${format.formatTimeWithDay(event.timeMs)} at ${formatBearing(event.azimuthDeg, format.bearing)}`;
-  const direction = `${formatBearing(position.azimuthDeg, format.bearing)}, ${formatHeight(position.altitudeDeg)}`;
+  const direction = formatSkyPoint(position, format.bearing);
   return `At ${format.formatTime(timeMs)} the moon is at ${direction}; it ${describeEvent(pass.rise)} and ${describeEvent(pass.set)}.`;
 }
 

@@ -9,7 +9,7 @@ import { Card, cardStyles } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { colors, TOUCH_TARGET_SIZE } from '../../config/theme';
-import { GPS_LOCATION_NAME, useGpsLocation, useOptionalActiveLocation } from './activeLocation';
+import { GPS_LOCATION_NAME, useGpsLocation } from './activeLocation';
 import { useGpsStatus } from './gpsStore';
 import { describeGps } from './gpsWording';
 import { formatCoordinates, GPS_LOCATION_ID, type LocationDraft } from './location';
@@ -17,17 +17,18 @@ import { useLocationState, useLocationStore } from './locationStore';
 import { useGpsRequest } from './useGpsRequest';
 
 type Props = {
+  activeId: string | undefined;
   onActivate: (id: string) => void;
   onReturn: () => void;
   onSave: (draft: LocationDraft) => void;
 };
 
 /** The locations that are not saved: the GPS position, and the temporary one if there is one. */
-export function CurrentLocationsCard({ onActivate, onReturn, onSave }: Props) {
+export function CurrentLocationsCard({ activeId, onActivate, onReturn, onSave }: Props) {
   const { setTemporaryLocation } = useLocationStore();
   const { lastGpsFix, temporaryLocation } = useLocationState((state) => state);
   const gpsLocation = useGpsLocation();
-  const activeId = useOptionalActiveLocation()?.id;
+
   const status = useGpsStatus();
   const requestGps = useGpsRequest();
 

@@ -1,5 +1,7 @@
+import { destination } from '@turf/destination';
 import { distance } from '@turf/distance';
 import * as z from 'zod/mini';
+import { normalizeSignedDegrees } from '../../math/angles';
 import { acceptValue, type ParseResult, rejectInput } from '../../math/parseResult';
 import { MAX_ELEVATION_M, MIN_ELEVATION_M } from '../astronomy';
 import { formatUtcOffset } from '../time/timeFormat';
@@ -54,6 +56,19 @@ export type GpsFix = z.infer<typeof gpsFixSchema>;
 
 export function getDistanceM(from: Coordinates, to: Coordinates): number {
   return distance([from.lon, from.lat], [to.lon, to.lat], { units: 'meters' });
+}
+
+/** Returns the point `distanceM` from `from` along the great circle that starts at `bearingDeg`. */
+export function getDestination(
+  from: Coordinates,
+  distanceM: number,
+  bearingDeg: number,
+): Coordinates {
+  const { geometry } = destination([from.lon, from.lat], distanceM, bearingDeg, {
+    units: 'meters',
+  });
+  const [lon, lat] = geometry.coordinates as [number, number];
+  return { lat, lon: normalizeSignedDegrees(lon) };
 }
 
 export function formatCoordinate(valueDeg: number, axis: 'lat' | 'lon', fractionDigits = 3) {

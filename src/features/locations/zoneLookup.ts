@@ -1,11 +1,9 @@
 import lookUpZoneName from '@photostructure/tz-lookup';
-import { destination } from '@turf/destination';
-import { normalizeSignedDegrees } from '../../math/angles';
 import { DAY_MS } from '../../math/durations';
 import { assertInRange, createSequence } from '../../math/numbers';
 import { formatUtcOffset } from '../time/timeFormat';
 import { getUtcOffsetMs, isKnownZone } from '../time/zones';
-import type { Coordinates } from './location';
+import { type Coordinates, getDestination } from './location';
 
 /** The lookup's data is coarse enough to return a neighbouring zone this far from a border. */
 const BORDER_RADIUS_KM = 25;
@@ -33,9 +31,8 @@ function findLandZones(center: Coordinates, radiiKm: number[]): string[] {
   assertInRange('lon', center.lon, -180, 180);
   const surroundingZones = radiiKm.flatMap((radiusKm) =>
     createSequence(0, 315, 45).map((bearingDeg) => {
-      const { geometry } = destination([center.lon, center.lat], radiusKm, bearingDeg);
-      const [lon, lat] = geometry.coordinates as [number, number];
-      return lookUpZoneName(lat, normalizeSignedDegrees(lon));
+      const { lat, lon } = getDestination(center, radiusKm * 1000, bearingDeg);
+      return lookUpZoneName(lat, lon);
     }),
   );
   return [...new Set([lookUpZoneName(center.lat, center.lon), ...surroundingZones])].filter(

@@ -1,7 +1,5 @@
-import { destination } from '@turf/destination';
-import { normalizeSignedDegrees } from '../../math/angles';
 import { getDirectionDeg } from '../../math/plane';
-import { type Coordinates, getDistanceM } from '../locations/location';
+import { type Coordinates, getDestination, getDistanceM } from '../locations/location';
 import { clampLat } from './mercator';
 
 // Near a pole, Mercator has no tiles and bends every line. There the grid shows the globe rotated
@@ -30,9 +28,5 @@ export function toGeographicCoordinates(
     { x: mapCoordinates.lon, y: -mapCoordinates.lat },
   );
   const distanceM = getDistanceM(POLAR_FRAME_ORIGIN, mapCoordinates);
-  const { geometry } = destination([location.lon, clampLat(location.lat)], distanceM, bearingDeg, {
-    units: 'meters',
-  });
-  const [lon, lat] = geometry.coordinates as [number, number];
-  return { lat, lon: normalizeSignedDegrees(lon) };
+  return getDestination({ lat: clampLat(location.lat), lon: location.lon }, distanceM, bearingDeg);
 }

@@ -7,6 +7,7 @@ import type { MapLabelKind } from '../../services/tileMap';
 import { getHorizonEvents, isInMoonPass, type MoonEvent, type MoonPass } from '../astronomy';
 import type { Coordinates } from '../locations/location';
 import type { MoonDay, MoonSnapshot } from '../moon/moonDay';
+import { EVENT_TITLES } from '../moon/moonWording';
 import { formatDegrees, formatHeight, formatPreciseBearing } from '../settings/angleFormat';
 import type { DisplayFormat } from '../settings/displayFormat';
 import { getMapOrigin } from './polarFrame';
@@ -51,7 +52,7 @@ export function getDayRays(day: MoonDay, pass: MoonPass, format: DisplayFormat):
   const createEventRay = (event: MoonEvent, kind: MapLabelKind): Ray => ({
     id: `${event.type}-${event.timeMs}`,
     kind,
-    text: event.type === 'rise' ? 'Rise' : 'Set',
+    text: EVENT_TITLES[event.type],
     detail: format.formatTimeWithDay(event.timeMs),
     positions: getRayPositions(getMapOrigin(day.site), event.azimuthDeg),
   });

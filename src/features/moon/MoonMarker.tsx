@@ -10,7 +10,7 @@ type Props = { snapshot: MoonSnapshot; size: number };
 export function MoonMarker({ snapshot, size }: Props) {
   const borderColor = snapshot.position.isUp ? colors.textPrimary : colors.belowHorizon;
   return (
-    <View testID="moon-marker" style={[styles.ring, { borderColor }]}>
+    <View style={[styles.ring, { borderColor }]}>
       <GlowingMoon
         size={size - 4}
         appearance={getMoonAppearance(snapshot.timeMs, snapshot.day.site)}

@@ -16,6 +16,12 @@ export const PHASE_NAMES: Record<Phase, string> = {
   waningCrescent: 'Waning crescent',
 };
 
+export const EVENT_TITLES: Record<MoonEvent['type'], string> = {
+  rise: 'Rise',
+  transit: 'Transit',
+  set: 'Set',
+};
+
 export const MISSING_EVENT_MESSAGES: Record<MoonEvent['type'], string> = {
   rise: 'no moonrise this day',
   transit: 'no transit this day',

@@ -3,14 +3,14 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect } from 'react';
-import { AccessibilityInfo, ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { GeocodeResult } from '../../api/nominatim';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card, cardStyles } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { colors, spacing } from '../../config/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { MAX_INPUT_LENGTH } from '../locations/location';
 import { splitDisplayName } from './displayName';
 import type { PlaceSearch } from './usePlaceSearch';
@@ -47,7 +47,7 @@ function SearchMessage({
   onRetry: () => void;
 }) {
   const { icon: Icon, title, detail } = MESSAGES[status];
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
   return (
     <Card style={styles.messageCard}>
       <View style={styles.message}>

@@ -1,4 +1,5 @@
 import { normalizeDegrees } from '../../math/angles';
+import type { SkyPoint } from '../astronomy';
 import type { Settings } from './settingsStore';
 
 export type BearingFormat = Pick<Settings, 'angleUnit' | 'northRef'> & {
@@ -25,7 +26,7 @@ export function formatBearingValue(azimuthDeg: number, format: BearingFormat, fr
   return formatDegrees(Number(bearingDeg.toFixed(fractionDigits)) % 360, fractionDigits);
 }
 
-function getNorthSuffix({ northRef }: BearingFormat): string {
+export function getNorthSuffix({ northRef }: BearingFormat): string {
   return northRef === 'magnetic' ? ' mag' : '';
 }
 
@@ -46,4 +47,12 @@ export function formatHeight(altitudeDeg: number, fractionDigits = 0): string {
   const magnitude = formatDegrees(Math.abs(altitudeDeg), fractionDigits);
   if (parseFloat(magnitude) === 0) return 'on the horizon';
   return `${magnitude} ${altitudeDeg > 0 ? 'up' : 'below'}`;
+}
+
+/** Formats as "228° SW, 55° up". */
+export function formatSkyPoint(
+  { azimuthDeg, altitudeDeg }: SkyPoint,
+  format: BearingFormat,
+): string {
+  return `${formatBearing(azimuthDeg, format)}, ${formatHeight(altitudeDeg)}`;
 }

@@ -8,12 +8,10 @@ import { useWindowLayout } from '../../hooks/useWindowLayout';
 import type { MoonEvent } from '../astronomy';
 import { EVENT_ICONS } from '../moon/HorizonEventMarker';
 import type { MoonDay } from '../moon/moonDay';
-import { getDayFlag, MISSING_EVENT_MESSAGES } from '../moon/moonWording';
+import { EVENT_TITLES, getDayFlag, MISSING_EVENT_MESSAGES } from '../moon/moonWording';
 import { formatBearing, formatHeight, getCompassPoint } from '../settings/angleFormat';
 import type { DisplayFormat } from '../settings/displayFormat';
 import { listEventEntries } from './eventEntries';
-
-const EVENT_TITLES = { rise: 'Rise', transit: 'Transit', set: 'Set' };
 
 function describeEntry(event: MoonEvent, isOnDay: boolean, format: DisplayFormat) {
   if (!isOnDay) {

@@ -9,7 +9,7 @@ import { getMoonAppearance, getPhase } from '../astronomy';
 import { GlowingMoon } from '../moon/GlowingMoon';
 import type { MoonSnapshot } from '../moon/moonDay';
 import { describeMoonStatus, formatIllumination, PHASE_NAMES } from '../moon/moonWording';
-import { formatBearing, formatHeight } from '../settings/angleFormat';
+import { formatSkyPoint } from '../settings/angleFormat';
 import type { DisplayFormat } from '../settings/displayFormat';
 
 /** Approximate height of everything else that shares the first screenful with the disc. */
@@ -28,12 +28,7 @@ export function MoonHero({ snapshot, format }: { snapshot: MoonSnapshot; format:
   ];
   // While the moon is up, the status sentence gives its direction and altitude.
   if (!position.isUp) {
-    figures.push(
-      `${formatBearing(position.azimuthDeg, format.bearing)}, ${formatHeight(position.altitudeDeg)}`.replaceAll(
-        ' ',
-        '\u00a0',
-      ),
-    );
+    figures.push(formatSkyPoint(position, format.bearing).replaceAll(' ', '\u00a0'));
   }
   return (
     <View style={styles.hero}>

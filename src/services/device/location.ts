@@ -27,9 +27,9 @@ export const gps: Services['gps'] = {
 export const heading: Services['heading'] = {
   subscribe(listener) {
     let isSubscribed = true;
+    // iOS rejects without location permission, where the service contract is to report nothing.
     const subscription = Location.watchHeadingAsync(({ magHeading, accuracy }) => {
       if (isSubscribed) listener({ magneticDeg: magHeading, accuracyLevel: accuracy });
-      // iOS rejects without location permission, where the service contract is to report nothing.
     }).catch(() => null);
     return () => {
       isSubscribed = false;
