@@ -10,7 +10,7 @@ const FIXTURE_ITEMS = Object.fromEntries(
 );
 const DRAFT = { ...STORED_LOCATIONS.temporaryLocation, name: 'Buoy' };
 
-async function load(deviceState = {}) {
+async function loadTestRuntime(deviceState = {}) {
   const device = createFakeDevice({ storedItems: FIXTURE_ITEMS, ...deviceState });
   const runtime = await loadRuntime(device.services);
   return {
@@ -27,24 +27,24 @@ async function load(deviceState = {}) {
 }
 
 const loadLocationsJson = (json, deviceState = {}) =>
-  load({ storedItems: { [LOCATIONS_KEY]: json }, ...deviceState });
+  loadTestRuntime({ storedItems: { [LOCATIONS_KEY]: json }, ...deviceState });
 const createLocationsJson = (changes) => JSON.stringify({ ...fixture[LOCATIONS_KEY], ...changes });
 
 test('the version 1 fixture opens whole', async () => {
-  const app = await load();
+  const app = await loadTestRuntime();
   expect(app.locationStore.getState()).toEqual(STORED_LOCATIONS);
   expect(app.settingsStore.getState()).toEqual(STORED_SETTINGS);
   expect(app.timeStore.getState().fixedTimeMs).toBe(Date.parse('2027-03-22T10:00Z'));
 });
 
 test('opening intact data writes nothing', async () => {
-  expect((await load()).usage.writeCount).toBe(0);
+  expect((await loadTestRuntime()).usage.writeCount).toBe(0);
 });
 
 test('saved changes open again unchanged', async () => {
-  const app = await load();
+  const app = await loadTestRuntime();
   app.locationStore.saveLocation(DRAFT);
-  const restarted = await load({ storedItems: app.storedItems });
+  const restarted = await loadTestRuntime({ storedItems: app.storedItems });
   expect(restarted.locationStore.getState()).toEqual(app.locationStore.getState());
   expect(restarted.getProblem()).toBeNull();
 });
@@ -89,25 +89,34 @@ test('a dangling active id falls back to GPS', async () => {
 });
 
 test('after a failed read, a change does not overwrite the stored data', async () => {
-  const app = await load({ storageFailure: 'read' });
+  const app = await loadTestRuntime({ storageFailure: 'read' });
   app.locationStore.saveLocation(DRAFT);
   expect(app.storedItems).toEqual(FIXTURE_ITEMS);
   expect(app.getProblem()).toBe('readFailed');
 });
 
 test('retrying a failed read keeps both the stored and the new locations', async () => {
-  const app = await load({ storageFailure: 'read' });
+  const app = await loadTestRuntime({ storageFailure: 'read' });
   app.locationStore.saveLocation(DRAFT);
   app.store.setState({ storageFailure: null });
   await app.documents.locations.synchronize();
   expect(app.listStoredNames()).toEqual(['Tromsø', 'Sydney', 'Buoy']);
 });
 
-test('a failed write is reported, and a retry stores the change', async () => {
-  const app = await load({ storageFailure: 'write' });
+async function loadWithFailedWrite() {
+  const app = await loadTestRuntime({ storageFailure: 'write' });
   app.locationStore.saveLocation(DRAFT);
   await jest.advanceTimersByTimeAsync(0);
+  return app;
+}
+
+test('a failed write is reported', async () => {
+  const app = await loadWithFailedWrite();
   expect(app.getProblem()).toBe('writeFailed');
+});
+
+test('retrying a failed write stores the change', async () => {
+  const app = await loadWithFailedWrite();
 
   app.store.setState({ storageFailure: null });
   await app.documents.locations.synchronize();
@@ -116,7 +125,7 @@ test('a failed write is reported, and a retry stores the change', async () => {
 });
 
 test('100 slider steps cause one write', async () => {
-  const app = await load();
+  const app = await loadTestRuntime();
   for (let step = 0; step < 100; step++) {
     app.timeStore.selectTime(step * 60_000);
     await jest.advanceTimersByTimeAsync(16);
@@ -126,7 +135,7 @@ test('100 slider steps cause one write', async () => {
 });
 
 test('leaving the foreground writes a pending selected time at once', async () => {
-  const app = await load();
+  const app = await loadTestRuntime();
   app.startTasks();
   app.timeStore.selectTime(0);
   app.store.setState({ isForeground: false });
@@ -152,14 +161,14 @@ test.each([
 );
 
 test('a GPS fix is refreshed once it ages while the app is open', async () => {
-  const app = await load();
+  const app = await loadTestRuntime();
   app.startTasks();
   await jest.advanceTimersByTimeAsync(7 * 60_000);
   expect(app.usage.gpsRequestCount).toBe(1);
 });
 
 test('the last GPS fix is discarded when permission has been withdrawn', async () => {
-  const app = await load({ locationPermission: 'blocked' });
+  const app = await loadTestRuntime({ locationPermission: 'blocked' });
   app.startTasks();
   await jest.advanceTimersByTimeAsync(0);
   expect(JSON.parse(app.storedItems[LOCATIONS_KEY]).lastGpsFix).toBeNull();

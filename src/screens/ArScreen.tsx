@@ -19,7 +19,7 @@ const CAMERA_DENIED = {
     'AR draws the moon’s path over what the camera sees. Allow the camera in Settings, then come back.',
 };
 
-const OBSTACLES = {
+const STATE_MESSAGES = {
   noMagnetometer: {
     icon: Compass,
     title: 'AR needs a compass',
@@ -61,7 +61,7 @@ export function ArScreen() {
     );
   }
 
-  const { icon, title, message } = OBSTACLES[state];
+  const { icon, title, message } = STATE_MESSAGES[state];
   return (
     <TabPage>
       <MessageView illustration={<MoonIllustration icon={icon} />} title={title} message={message}>

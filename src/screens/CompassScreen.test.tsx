@@ -143,10 +143,15 @@ test('sensors stop and the screen may sleep when another tab opens', async () =>
   expect(app.usage).toMatchObject({ sensorCount: 0, keepAwakeCount: 0 });
 });
 
-test('sensors stop in the background and start again on resume', async () => {
+test('sensors stop in the background', async () => {
   const app = await launchCompass();
   await app.updateDevice({ isForeground: false });
   expect(app.usage.sensorCount).toBe(0);
+});
+
+test('sensors start again on resume', async () => {
+  const app = await launchCompass();
+  await app.updateDevice({ isForeground: false });
   await app.updateDevice({ isForeground: true });
   expect(app.usage.sensorCount).toBe(1);
 });

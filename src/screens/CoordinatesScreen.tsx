@@ -17,7 +17,7 @@ export function CoordinatesScreen() {
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const scrollView = useRef<ScrollView>(null);
   const fields = useCoordinateFields();
-  const form = useLocationForm({ spot: fields.spot, onDone: () => setIsSaved(true) });
+  const form = useLocationForm({ position: fields.position, onDone: () => setIsSaved(true) });
 
   const hasTypedText = [form.nameText, ...Object.values(fields.texts)].some(
     (text) => text.trim() !== '',

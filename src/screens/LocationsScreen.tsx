@@ -21,7 +21,7 @@ import {
   useLocationState,
   useLocationStore,
 } from '../features/locations/locationStore';
-import type { LocationSpot } from '../features/locations/useLocationForm';
+import type { LocationPosition } from '../features/locations/useLocationForm';
 import { SearchField } from '../features/search/SearchField';
 import { SearchResults } from '../features/search/SearchResults';
 import { splitDisplayName } from '../features/search/displayName';
@@ -39,8 +39,8 @@ export function LocationsScreen() {
   const { isNarrow } = useWindowLayout();
   const search = usePlaceSearch();
   const [editedLocation, setEditedLocation] = useState<SavedLocation | null>(null);
-  const [newSpot, setNewSpot] = useState<
-    (LocationSpot & { name: string; timeZone?: string }) | null
+  const [newPosition, setNewPosition] = useState<
+    (LocationPosition & { name: string; timeZone?: string }) | null
   >(null);
 
   const activateLocation = useCallback(
@@ -52,7 +52,7 @@ export function LocationsScreen() {
   );
 
   function selectResult({ displayName, lat, lon }: GeocodeResult) {
-    setNewSpot({
+    setNewPosition({
       name: splitDisplayName(displayName).name,
       lat,
       lon,
@@ -95,7 +95,7 @@ export function LocationsScreen() {
               activeId={activeId}
               onActivate={activateLocation}
               onReturn={returnHome}
-              onSave={setNewSpot}
+              onSave={setNewPosition}
             />
             <AppText role="heading" variant="overline" color="textTertiary" style={styles.heading}>
               Saved
@@ -126,15 +126,15 @@ export function LocationsScreen() {
       {editedLocation && (
         <LocationActionsSheet location={editedLocation} onClose={() => setEditedLocation(null)} />
       )}
-      {newSpot && (
+      {newPosition && (
         <SaveLocationSheet
-          spot={newSpot}
-          initialName={newSpot.name}
-          initialZone={newSpot.timeZone}
-          canSkipSaving={!newSpot.timeZone}
-          onClose={() => setNewSpot(null)}
+          position={newPosition}
+          initialName={newPosition.name}
+          initialZone={newPosition.timeZone}
+          canSkipSaving={!newPosition.timeZone}
+          onClose={() => setNewPosition(null)}
           onDone={() => {
-            setNewSpot(null);
+            setNewPosition(null);
             returnHome();
           }}
         />

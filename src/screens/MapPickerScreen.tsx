@@ -9,7 +9,7 @@ import { colors, radii, spacing } from '../config/theme';
 import { SaveLocationSheet } from '../features/locations/SaveLocationSheet';
 import { useOptionalActiveLocation } from '../features/locations/activeLocation';
 import { type Coordinates, formatCoordinates } from '../features/locations/location';
-import type { LocationSpot } from '../features/locations/useLocationForm';
+import type { LocationPosition } from '../features/locations/useLocationForm';
 import { MapCanvas } from '../features/map/MapCanvas';
 import { MapNotice } from '../features/map/MapNotice';
 import { MapScale } from '../features/map/MapScale';
@@ -32,7 +32,7 @@ export function MapPickerScreen() {
   const { camera, getCamera, requestCamera } = cameraState;
   const tiles = useTileStatus(initialCamera.lat);
   const [size, handleLayout] = useMeasuredSize(useWindowLayout());
-  const [spot, setSpot] = useState<LocationSpot | null>(null);
+  const [position, setPosition] = useState<LocationPosition | null>(null);
   const center = { lat: camera.lat, lon: normalizeSignedDegrees(camera.lon) };
   const centerOn = useCallback(
     (coordinates: Coordinates) => requestCamera({ ...getCamera(), ...coordinates }),
@@ -45,7 +45,7 @@ export function MapPickerScreen() {
       footer={
         <Button
           label="Use this spot"
-          onPress={() => setSpot({ ...center, elevationM: null, source: 'pin' })}
+          onPress={() => setPosition({ ...center, elevationM: null, source: 'pin' })}
         />
       }
     >
@@ -70,12 +70,12 @@ export function MapPickerScreen() {
         </Anchored>
         <MapScale camera={camera} />
       </View>
-      {spot && (
+      {position && (
         <SaveLocationSheet
-          spot={spot}
-          onClose={() => setSpot(null)}
+          position={position}
+          onClose={() => setPosition(null)}
           onDone={() => {
-            setSpot(null);
+            setPosition(null);
             returnHome();
           }}
         />

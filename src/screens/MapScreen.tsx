@@ -42,7 +42,7 @@ export function MapScreen() {
   const snapshot = useMoonSnapshot();
   const format = useDisplayFormat();
   const search = usePlaceSearch();
-  const { activateSpot, zoneSheet } = useTemporaryLocation();
+  const { activatePosition, zoneSheet } = useTemporaryLocation();
   const { size, freeArea, screenProps, topProps, bottomProps } = useFloatingLayout();
   const cameraState = useLocationCamera(location);
   const { camera, requestCamera, setNextCamera } = cameraState;
@@ -57,9 +57,9 @@ export function MapScreen() {
       haptics.playTick();
       // A camera in the polar frame is relative to the previous location, and cannot be kept.
       if (!isPolarLatitude(location.lat)) setNextCamera(coordinates, null);
-      activateSpot({ ...coordinates, name: 'Dropped pin', source: 'pin' });
+      activatePosition({ ...coordinates, name: 'Dropped pin', source: 'pin' });
     },
-    [location, haptics, setNextCamera, activateSpot],
+    [location, haptics, setNextCamera, activatePosition],
   );
 
   function showResult(result: GeocodeResult) {
@@ -69,7 +69,7 @@ export function MapScreen() {
       height: freeArea.bottom - freeArea.top,
     };
     setNextCamera(result, fitCamera(result, freeSize));
-    activateSpot({
+    activatePosition({
       lat: result.lat,
       lon: result.lon,
       name: splitDisplayName(result.displayName).name,

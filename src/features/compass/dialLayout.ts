@@ -109,12 +109,12 @@ export function layOutDial(
   }
 
   // The middle of the path's loop is the emptiest part of the sky.
-  const emptiestDeg = Math.round(getDirectionDeg(ORIGIN, centroid) / 180) * 180;
+  const centroidSideDeg = Math.round(getDirectionDeg(ORIGIN, centroid) / 180) * 180;
   for (const altitudeDeg of ALTITUDE_RINGS_DEG) {
     addLabel(
       { id: `altitude-${altitudeDeg}`, text: `${altitudeDeg}°`, tone: 'scale' },
       createSequence(0, 315, 45).map((turnDeg) =>
-        getPolarPoint(emptiestDeg + turnDeg, geometry.getRadius(altitudeDeg)),
+        getPolarPoint(centroidSideDeg + turnDeg, geometry.getRadius(altitudeDeg)),
       ),
     );
   }

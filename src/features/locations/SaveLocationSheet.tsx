@@ -2,10 +2,10 @@ import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { NameField, SaveActions, ZoneField } from './LocationFormParts';
 import { formatCoordinates } from './location';
-import { type LocationSpot, useLocationForm } from './useLocationForm';
+import { type LocationPosition, useLocationForm } from './useLocationForm';
 
 type Props = {
-  spot: LocationSpot;
+  position: LocationPosition;
   initialName?: string;
   initialZone?: string;
   canSkipSaving?: boolean;
@@ -26,7 +26,7 @@ export function SaveLocationSheet({ canSkipSaving, onClose, ...formOptions }: Pr
   return (
     <Sheet
       title="New location"
-      subtitle={formatCoordinates(formOptions.spot)}
+      subtitle={formatCoordinates(formOptions.position)}
       footer={footer}
       hasTextInput
       onClose={onClose}

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { parseCoordinate, parseCoordinatePair, parseElevation } from './parseCoordinate';
-import type { LocationSpot } from './useLocationForm';
+import type { LocationPosition } from './useLocationForm';
 
 const PAIR_FRACTION_DIGITS = 7;
 
@@ -15,11 +15,11 @@ export function useCoordinateFields() {
       elevation: parseElevation(texts.elevation),
     };
     const { lat, lon, elevation } = results;
-    const spot: LocationSpot | null =
+    const position: LocationPosition | null =
       lat.ok && lon.ok && elevation.ok
         ? { lat: lat.value, lon: lon.value, elevationM: elevation.value, source: 'manual' }
         : null;
-    return { results, spot };
+    return { results, position };
   }, [texts]);
 
   /** Returns whether `text` was a pair. */

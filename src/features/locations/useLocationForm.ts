@@ -11,18 +11,18 @@ import {
 import { findDuplicateLocation, useLocationState, useLocationStore } from './locationStore';
 import { findZoneCandidates } from './zoneLookup';
 
-export type LocationSpot = Coordinates & Pick<LocationDraft, 'elevationM' | 'source'>;
+export type LocationPosition = Coordinates & Pick<LocationDraft, 'elevationM' | 'source'>;
 
 type Options = {
   /** Null while the typed position is invalid. */
-  spot: LocationSpot | null;
+  position: LocationPosition | null;
   initialName?: string;
   initialZone?: string;
   onDone: () => void;
 };
 
 /** The rules for saving a location, shared by every way of adding one. */
-export function useLocationForm({ spot, initialName = '', initialZone, onDone }: Options) {
+export function useLocationForm({ position, initialName = '', initialZone, onDone }: Options) {
   const { clock } = useServices();
   const locationStore = useLocationStore();
   const locations = useLocationState((state) => state.locations);
@@ -33,15 +33,15 @@ export function useLocationForm({ spot, initialName = '', initialZone, onDone }:
 
   const { zoneCandidates, duplicate } = useMemo(
     () => ({
-      zoneCandidates: spot ? findZoneCandidates(spot, clock.getTimeMs()) : [],
-      duplicate: spot ? findDuplicateLocation(locations, spot) : undefined,
+      zoneCandidates: position ? findZoneCandidates(position, clock.getTimeMs()) : [],
+      duplicate: position ? findDuplicateLocation(locations, position) : undefined,
     }),
-    [spot, clock, locations],
+    [position, clock, locations],
   );
   const name = parseLocationName(nameText);
   const timeZone =
     zoneCandidates.find((zone) => zoneCandidates.length === 1 || zone === chosenZone) ?? null;
-  const isZoneMissing = hasSubmitted && spot !== null && timeZone === null;
+  const isZoneMissing = hasSubmitted && position !== null && timeZone === null;
   const isFull = locations.length >= MAX_SAVED_LOCATION_COUNT;
   const isDuplicateWarned = duplicate !== undefined && duplicate.id === warnedDuplicateId;
 
@@ -49,8 +49,8 @@ export function useLocationForm({ spot, initialName = '', initialZone, onDone }:
     // The keyboard would cover the messages of the fields below the focused one.
     Keyboard.dismiss();
     setHasSubmitted(true);
-    if (!spot || !name.ok || !timeZone) return null;
-    const { lat, lon, elevationM, source } = spot;
+    if (!position || !name.ok || !timeZone) return null;
+    const { lat, lon, elevationM, source } = position;
     return { name: name.value, lat, lon, elevationM, timeZone, source };
   }
 

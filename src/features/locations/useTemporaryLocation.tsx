@@ -6,16 +6,16 @@ import type { LocationDraft } from './location';
 import { useLocationStore } from './locationStore';
 import { findZoneCandidates } from './zoneLookup';
 
-/** Returns a function that activates a spot, and the sheet that asks for its zone near a border. */
+/** Returns a function that activates a position, and the sheet that asks for its zone near a border. */
 export function useTemporaryLocation() {
   const { clock } = useServices();
   const { setTemporaryLocation } = useLocationStore();
   const [prompt, setPrompt] = useState<{ draft: LocationDraft; zones: string[] } | null>(null);
 
-  const activateSpot = useCallback(
-    (spot: Omit<LocationDraft, 'timeZone' | 'elevationM'>) => {
-      const zones = findZoneCandidates(spot, clock.getTimeMs());
-      const draft = { ...spot, elevationM: null, timeZone: zones[0] };
+  const activatePosition = useCallback(
+    (position: Omit<LocationDraft, 'timeZone' | 'elevationM'>) => {
+      const zones = findZoneCandidates(position, clock.getTimeMs());
+      const draft = { ...position, elevationM: null, timeZone: zones[0] };
       setTemporaryLocation(draft);
       if (zones.length > 1) setPrompt({ draft, zones });
     },
@@ -34,5 +34,5 @@ export function useTemporaryLocation() {
       />
     </Sheet>
   );
-  return { activateSpot, zoneSheet };
+  return { activatePosition, zoneSheet };
 }

@@ -41,7 +41,7 @@ export const MapLocationBar = memo(function MapLocationBar({
       )}
       {temporaryLocation && isSaving && (
         <SaveLocationSheet
-          spot={temporaryLocation}
+          position={temporaryLocation}
           initialName={temporaryLocation.name}
           initialZone={temporaryLocation.timeZone}
           onDone={closeSheet}

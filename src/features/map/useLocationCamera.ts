@@ -13,12 +13,12 @@ const MAX_GPS_DRIFT_M = 1000;
 export function useLocationCamera(location: ActiveLocation) {
   const cameraState = useMapCamera(() => createCamera(getMapOrigin(location)));
   const { requestCamera } = cameraState;
-  const framedCoordinates = useRef<Coordinates>(location);
+  const centeredCoordinates = useRef<Coordinates>(location);
 
   useEffect(() => {
     const toleranceM = location.id === GPS_LOCATION_ID ? MAX_GPS_DRIFT_M : 0;
-    if (getDistanceM(framedCoordinates.current, location) <= toleranceM) return;
-    framedCoordinates.current = location;
+    if (getDistanceM(centeredCoordinates.current, location) <= toleranceM) return;
+    centeredCoordinates.current = location;
     requestCamera(createCamera(getMapOrigin(location)));
   }, [location, requestCamera]);
 
@@ -26,7 +26,7 @@ export function useLocationCamera(location: ActiveLocation) {
   const setNextCamera = useCallback(
     (nextLocation: Coordinates, camera: MapCamera | null) => {
       if (isPolarLatitude(nextLocation.lat)) return;
-      framedCoordinates.current = nextLocation;
+      centeredCoordinates.current = nextLocation;
       if (camera) requestCamera(camera);
     },
     [requestCamera],
