@@ -141,7 +141,7 @@ test('discarding the coordinate form returns to the list', async () => {
   expect(listSavedNames()).toHaveLength(3);
 });
 
-test('a spot picked on the map is stored as a pin', async () => {
+test('a position picked on the map is stored as a pin', async () => {
   const app = await launchLocations();
   await pressControl('Pick on map');
   await performGesture(
