@@ -38,3 +38,12 @@ test('the geocoder uses an edited search server at once', async () => {
   const [getServerUrl] = createGeocoder.mock.calls[0];
   expect(getServerUrl()).toBe('https://search.example.org');
 });
+
+test("the transit's compass point follows the north setting", async () => {
+  await launchApp({
+    site: SYDNEY,
+    selectedTime: '2027-01-17T21:20+11:00',
+    settings: { northRef: 'magnetic' },
+  });
+  expect(screen.getByLabelText(/^Transit, .* up, NNW mag$/)).toBeOnTheScreen();
+});

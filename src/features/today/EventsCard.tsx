@@ -9,7 +9,7 @@ import type { MoonEvent } from '../astronomy';
 import { EVENT_ICONS } from '../moon/HorizonEventMarker';
 import type { MoonDay } from '../moon/moonDay';
 import { EVENT_TITLES, getDayFlag, MISSING_EVENT_MESSAGES } from '../moon/moonWording';
-import { formatBearing, formatHeight, getCompassPoint } from '../settings/angleFormat';
+import { formatBearing, formatHeight } from '../settings/angleFormat';
 import type { DisplayFormat } from '../settings/displayFormat';
 import { listEventEntries } from './eventEntries';
 
@@ -22,7 +22,7 @@ function describeEntry(event: MoonEvent, isOnDay: boolean, format: DisplayFormat
   }
   const detail =
     event.type === 'transit'
-      ? `${formatHeight(event.altitudeDeg)}, ${getCompassPoint(event.azimuthDeg)}`
+      ? `${formatHeight(event.altitudeDeg)}, ${formatBearing(event.azimuthDeg, { ...format.bearing, angleUnit: 'points' })}`
       : formatBearing(event.azimuthDeg, format.bearing);
   return { value: format.formatTime(event.timeMs), detail };
 }
